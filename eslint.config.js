@@ -50,6 +50,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       curly: 'error',
+      'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
@@ -67,6 +68,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

@@ -1,9 +1,9 @@
 import QuickLRU from 'quick-lru';
 
 import { computeForecast } from './computeForecast';
-import { PERIOD_RADIUS_MS } from './periods';
+import { findPeriodAt, PERIOD_RADIUS_MS } from './periods';
 import { rankWindows } from './ratings';
-import type { FishingWindow, Forecast, Observer } from './types';
+import type { FishingWindow, Forecast, Observer, PeriodKind } from './types';
 import { expandInterval, hasOverlap, type Interval } from '../time/interval';
 import { listDatesInInterval, type LocalDate } from '../time/localDate';
 
@@ -35,4 +35,9 @@ export function listWindowsInInterval(observer: Observer, interval: Interval): F
     .flatMap((forecast) => forecast.windows)
     .filter((window) => hasOverlap(window, interval));
   return rankWindows(windows);
+}
+
+export function getPeriodKindAt(observer: Observer, timeMs: number): PeriodKind | null {
+  const windows = listWindowsInInterval(observer, { start: timeMs, end: timeMs + 1 });
+  return findPeriodAt(windows, timeMs)?.kind ?? null;
 }

@@ -50,8 +50,3 @@ export function findPeriodAt<Period extends SolunarPeriod>(
   const activePeriods = periods.filter((period) => containsTime(period, timeMs));
   return activePeriods.find((period) => period.kind === 'major') ?? activePeriods[0] ?? null;
 }
-
-export function getPeriodKindAt(timeMs: number, coordinates: Coordinates): PeriodKind | null {
-  const periods = findPeriodsOverlapping({ start: timeMs, end: timeMs + 1 }, coordinates);
-  return findPeriodAt(periods, timeMs)?.kind ?? null;
-}

@@ -10,6 +10,12 @@ export const MAX_SCORE_PARTS: ScoreParts = {
   minorOverlap: 15,
   daylight: 15,
 };
+export const MIN_SCORES: Record<ScoreLabel, number> = {
+  poor: 0,
+  fair: 30,
+  good: 55,
+  excellent: 75,
+};
 export const NOMINAL_PERIOD_COUNT = 4;
 
 export function computePhasePart(phaseAge: number): number {
@@ -49,11 +55,11 @@ export function roundScoreParts(parts: ScoreParts): ScoreParts {
 }
 
 export function getScoreLabel(score: number): ScoreLabel {
-  if (score >= 75) {
+  if (score >= MIN_SCORES.excellent) {
     return 'excellent';
   }
-  if (score >= 55) {
+  if (score >= MIN_SCORES.good) {
     return 'good';
   }
-  return score >= 30 ? 'fair' : 'poor';
+  return score >= MIN_SCORES.fair ? 'fair' : 'poor';
 }

@@ -32,6 +32,10 @@ export function getLocalHour(timeMs: number, timeZone: string): number {
   return shiftToWallClock(timeMs, timeZone).getUTCHours();
 }
 
+export function getLocalMinute(timeMs: number, timeZone: string): number {
+  return shiftToWallClock(timeMs, timeZone).getUTCMinutes();
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
