@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { DetailHero } from '@/components/journal/DetailHero';
+import { Row } from '@/components/layout/Row';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { AppText } from '@/components/text/AppText';
+import { Badge } from '@/components/text/Badge';
+import { Glyph } from '@/components/text/Glyph';
+import type { JournalEntry } from '@/domain/journal/journal';
+import { getNameKey } from '@/domain/journal/names';
+import { RECORD_MEASURES } from '@/domain/journal/personalBests';
+import { findCatchPhoto } from '@/domain/journal/photos';
+import type { CatchRecord } from '@/domain/journal/records';
+import { getLocalDate } from '@/domain/time/localDate';
+import { useCommand } from '@/hooks/useCommand';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { formatDay } from '@/i18n/formatDate';
+import { joinDetails } from '@/i18n/formatText';
+import { formatClockTime } from '@/i18n/formatTime';
+import { selectPersonalBest } from '@/store/catches/catchSelectors';
+import { deleteCatch } from '@/store/catches/catchThunks';
+import { selectToday } from '@/store/clock/clockSelectors';
+import { applyOpacity, colors } from '@/theme';
+
+const PHOTO_HEIGHT_FRACTION = 0.2;
+
+export interface CatchProps {
+  entry: JournalEntry;
+  catchRecord: CatchRecord;
+}
+
+function FishBackdrop({ color }: { color: string }): ReactElement {
+  return (
+    <LinearGradient
+      colors={[applyOpacity(color, 0.34), applyOpacity(color, 0.04)]}
+      style={styles.backdrop}
+    >
+      <Glyph name="fish" size={120} color={applyOpacity(color, 0.85)} />
+    </LinearGradient>
+  );
+}
+
+export function CatchHero({ entry, catchRecord }: CatchProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: catchId, tripId, species } = catchRecord;
+  const navigation = useNavigation();
+  const runCommand = useCommand();
+  const deleteDialog = useDisclosure();
+  const { height } = useWindowDimensions();
+  const timeFormat = useTimeFormat(entry.trip.timeZone);
+  const today = useAppSelector(selectToday);
+  const personalBest = useAppSelector((state) => selectPersonalBest(state, getNameKey(species)));
+  const recordMeasures = RECORD_MEASURES.filter(
+    (measure) => personalBest?.recordCatches[measure]?.id === catchId,
+  );
+  const photo = findCatchPhoto(entry, catchRecord);
+  const timeMs = Date.parse(catchRecord.caughtAt);
+  const backdropColor = recordMeasures.length > 0 ? colors.trophy : colors.primary;
+
+  return (
+    <DetailHero
+      picture={photo ? <PhotoImage photo={photo} /> : <FishBackdrop color={backdropColor} />}
+      clearHeight={photo ? height * PHOTO_HEIGHT_FRACTION : 56}
+      editLabel={t('catches.edit')}
+      deleteLabel={t('catches.delete')}
+      onEdit={() => navigation.navigate('CatchEditor', { tripId, catchId })}
+      onDelete={deleteDialog.open}
+      onPicturePress={
+        photo ? () => navigation.navigate('PhotoViewer', { tripId, photoId: photo.id }) : undefined
+      }
+    >
+      <Row canWrap gap="xs">
+        {recordMeasures.map((measure) => (
+          <Badge
+            key={measure}
+            icon="trophy"
+            label={t(`bests.measures.${measure}`)}
+            color={colors.trophy}
+          />
+        ))}
+        {catchRecord.released ? (
+          <Badge label={t('fields.released')} color={colors.live} />
+        ) : (
+          <Badge label={t('catches.kept')} color={colors.foregroundSecondary} />
+        )}
+      </Row>
+      <AppText variant="title" role="heading">
+        {personalBest?.name}
+      </AppText>
+      <AppText variant="detail" color={colors.foreground}>
+        {joinDetails([
+          formatDay(getLocalDate(timeMs, entry.trip.timeZone), today),
+          formatClockTime(timeMs, timeFormat),
+          catchRecord.technique,
+        ])}
+      </AppText>
+      {deleteDialog.isOpen && (
+        <ConfirmDialog
+          title={t('catches.deleteTitle')}
+          message={photo ? t('catches.deleteWithPhoto') : t('editor.cannotUndo')}
+          confirmLabel={t('actions.delete')}
+          onConfirm={() => runCommand(deleteCatch(catchRecord))}
+          onClose={deleteDialog.close}
+        />
+      )}
+    </DetailHero>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 80 },
+});
