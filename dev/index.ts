@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement, type ReactElement, Suspense, use } from 'react';
+
+import { App } from '@/App';
+
+import { createDevServices } from './createDevServices';
+
+const servicesPromise = createDevServices();
+
+function DevApp(): ReactElement {
+  return createElement(App, { services: use(servicesPromise) });
+}
+
+registerRootComponent(() => createElement(Suspense, null, createElement(DevApp)));
