@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/feedback/ToastHost';
-import { OverlayProvider } from '@/components/overlays/Overlay';
+import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { CatchEditorScreen } from '@/screens/catches/editor/CatchEditorScreen';
 import { RecordBannerHost } from '@/screens/catches/RecordBanner';
 import { SpeciesRenameScreen } from '@/screens/catches/species/SpeciesRenameScreen';

@@ -7,6 +7,7 @@ export const colors = {
   surfaceInset: '#070C12',
   surfaceRaised: '#141D28',
   surfaceSelected: '#0C2333',
+  scrim: '#020509',
   outline: '#1E2A38',
   outlineStrong: '#2A394B',
   foreground: '#F4F7FA',
@@ -26,6 +27,7 @@ export const colors = {
   moonShadow: '#273244',
   moonCrater: '#A9B7CB',
   mapWater: '#081722',
+  mapLand: '#15303F',
 } as const;
 
 export const scoreColors: Record<ScoreLabel, string> = {

@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TripAnalyses } from '@/domain/insights/analysisCache';
-
 import { ProgressMeter } from '../feedback/ProgressMeter';
 import { AppText } from '../text/AppText';
 
+interface AnalysisProgressProps {
+  completedCount: number;
+  totalCount: number;
+}
+
 export function AnalysisProgress({
-  progress: { analyses, entries },
-}: {
-  progress: TripAnalyses;
-}): ReactElement {
+  completedCount,
+  totalCount,
+}: AnalysisProgressProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('insights.progress', {
-    completedCount: analyses.length,
-    totalCount: entries.length,
-  });
+  const label = t('insights.progress', { completedCount, totalCount });
   return (
     <>
       <AppText variant="detail">{label}</AppText>
-      <ProgressMeter label={label} fraction={analyses.length / entries.length} />
+      <ProgressMeter label={label} fraction={completedCount / totalCount} />
     </>
   );
 }

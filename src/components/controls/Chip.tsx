@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PillButton, type PillButtonProps } from './PillButton';
 
-interface ChipProps extends Pick<PillButtonProps, 'label' | 'icon' | 'onPress'> {
+interface ChipProps extends Pick<PillButtonProps, 'label' | 'icon' | 'style' | 'onPress'> {
   isSelected: boolean;
   role?: 'radio' | 'checkbox';
 }

@@ -5,6 +5,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
 import { Chip } from '../controls/Chip';
@@ -35,6 +36,7 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
             key={option}
             label={getOptionLabel(option)}
             isSelected={option === field.value}
+            style={styles.chip}
             onPress={() => field.onChange(option === field.value && !isRequired ? null : option)}
           />
         ))}
@@ -42,3 +44,7 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: 10 },
+});

@@ -8,6 +8,8 @@ import { formatCoordinate } from '@/i18n/formatCoordinates';
 import type { MapSurfaceProps } from '@/services/views';
 import { colors, fontFamilies } from '@/theme';
 
+import { LandLayer } from './LandLayer';
+
 const LABEL_MARGIN = 6;
 const LABEL_WIDTH = 64;
 // Keeps latitude labels clear of the scale bar and the longitude labels.
@@ -38,6 +40,7 @@ export function GridLines({
   return (
     <View style={styles.lines}>
       <Svg width={viewport.width} height={viewport.height}>
+        <LandLayer camera={camera} viewport={viewport} />
         <Path
           d={buildGridPath(graticule, viewport, false)}
           stroke={colors.primary}
@@ -48,7 +51,7 @@ export function GridLines({
           stroke={colors.primary}
           strokeOpacity={0.18}
         />
-        <G fill={colors.foregroundTertiary} fontFamily={fontFamilies.regular} fontSize={11}>
+        <G fill={colors.foregroundSecondary} fontFamily={fontFamilies.regular} fontSize={11}>
           {listLabelled(graticule.parallels, bottom - BOTTOM_CLEARANCE).map(
             ({ degrees, offset }) => (
               <Text key={degrees} x={LABEL_MARGIN} y={offset - LABEL_MARGIN}>

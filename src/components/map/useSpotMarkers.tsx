@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { listVisibleClusters } from '@/domain/geo/clusters';
-import { projectToViewport } from '@/domain/geo/mapCamera';
+import { type Cluster, listVisibleClusters } from '@/domain/geo/clusters';
+import { fitCamera, MAX_ZOOM, projectToViewport } from '@/domain/geo/mapCamera';
 import type { Spot } from '@/domain/journal/records';
 import { useAppSelector } from '@/hooks/useStore';
 import type { MapMarker, MapSurfaceProps } from '@/services/views';
@@ -10,6 +10,8 @@ import { waterTypeIcons } from '@/theme';
 
 import { MapPin } from './MapPin';
 import { hasRoomForCaption } from './pinCaptions';
+
+const EXPANDED_CLUSTER_AREA = { width: 220, height: 220 };
 
 export interface SpotMarkerOptions extends Pick<
   MapSurfaceProps,
@@ -34,19 +36,23 @@ export function useSpotMarkers({
     ...projectToViewport(cluster, camera, viewport),
   }));
 
+  function expandCluster({ firstItem, listItems }: Cluster<Spot>): void {
+    if (camera.zoom >= MAX_ZOOM) {
+      onSpotPress(firstItem);
+    } else {
+      onCameraChange(fitCamera(listItems(), EXPANDED_CLUSTER_AREA, MAX_ZOOM));
+    }
+  }
+
   return pins.map((pin) => {
-    const { lat, lon, firstItem: spot, itemCount, expansionZoom } = pin;
+    const { lat, lon, firstItem: spot, itemCount } = pin;
     const isSelected = spot.id === selectedSpotId;
-    const handlePress = (): void =>
-      expansionZoom === null
-        ? onSpotPress(spot)
-        : onCameraChange({ lat, lon, zoom: expansionZoom });
     const element =
       itemCount > 1 ? (
         <MapPin
           label={t('map.cluster', { count: itemCount })}
           content={itemCount}
-          onPress={handlePress}
+          onPress={() => expandCluster(pin)}
         />
       ) : (
         <MapPin
@@ -54,7 +60,7 @@ export function useSpotMarkers({
           content={spot.isFavorite ? 'star' : waterTypeIcons[spot.waterType]}
           caption={isSelected || hasRoomForCaption(pin, pins) ? spot.name : undefined}
           isSelected={isSelected}
-          onPress={handlePress}
+          onPress={() => onSpotPress(spot)}
         />
       );
     return { key: spot.id, lat, lon, element };

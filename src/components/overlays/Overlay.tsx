@@ -1,43 +1,14 @@
-import { Portal, PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useReducer,
-} from 'react';
+import { Portal } from '@gorhom/portal';
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { applyOpacity, colors } from '@/theme';
+
+import { getCoveredProps, useOverlayStack } from './OverlayProvider';
+
 const FADE_DURATION_MS = 140;
-
-/** Holds a function that adds its argument to the count of open overlays. */
-const OverlayCountContext = createContext<(delta: number) => void>(() => {});
-
-/** Hosts overlays above `children`, and hides `children` from screen readers while one is open. */
-export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const [openCount, addToOpenCount] = useReducer(
-    (count: number, delta: number) => count + delta,
-    0,
-  );
-  return (
-    <OverlayCountContext value={addToOpenCount}>
-      <PortalProvider>
-        <View
-          collapsable={false}
-          accessibilityElementsHidden={openCount > 0}
-          importantForAccessibility={openCount > 0 ? 'no-hide-descendants' : 'auto'}
-          style={styles.content}
-        >
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayCountContext>
-  );
-}
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -47,7 +18,7 @@ export interface OverlayProps extends PropsWithChildren {
 /** The base of sheets and dialogs. The backdrop and Android's back button both close it. */
 export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
-  const addToOpenCount = useContext(OverlayCountContext);
+  const { isTopmost } = useOverlayStack();
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -55,11 +26,6 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
 
   useEffect(() => {
     Keyboard.dismiss();
-    addToOpenCount(1);
-    return () => addToOpenCount(-1);
-  }, [addToOpenCount]);
-
-  useEffect(() => {
     if (Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
         handleBackPress(),
@@ -71,8 +37,9 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
   return (
     <Portal>
       <Animated.View
+        {...getCoveredProps(!isTopmost)}
         role="dialog"
-        aria-modal
+        aria-modal={isTopmost}
         aria-label={title}
         entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
@@ -92,12 +59,11 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   overlay: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: 'rgba(2, 5, 9, 0.68)',
+    backgroundColor: applyOpacity(colors.scrim, 0.68),
   },
 });

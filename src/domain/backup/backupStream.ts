@@ -4,6 +4,8 @@ import { BackupError } from './BackupError';
 import { BYTES_PER_MEGABYTE, MAX_NESTING_DEPTH, MAX_VALUE_MEGABYTES } from './backupFormat';
 import { type Collection, COLLECTIONS } from '../journal/limits';
 
+// Holds the longest note whole. Decoding a string in pieces drops a U+FEFF that starts a piece.
+const STRING_BUFFER_BYTE_LENGTH = 64 * 1024;
 const HEADER_FIELDS = ['format', 'version', 'settings'] as const;
 
 export type HeaderField = (typeof HEADER_FIELDS)[number];
@@ -25,7 +27,11 @@ export function createBackupStream(): BackupStream {
     ...HEADER_FIELDS.map((field) => `$.${field}`),
     ...COLLECTIONS.map((collection) => `$.${collection}.*`),
   ];
-  const parser = new JSONParser({ paths, keepStack: false });
+  const parser = new JSONParser({
+    paths,
+    keepStack: false,
+    stringBufferSize: STRING_BUFFER_BYTE_LENGTH,
+  });
   let events: BackupEvent[] = [];
   let depth = 0;
   let lastTopLevelString: unknown = null;

@@ -2,9 +2,9 @@ import { computeMoonPhase } from './moonPhase';
 import { findPeriodsPeakingIn } from './periods';
 import { rankWindows, ratePeriod } from './ratings';
 import { computeScoreParts, getScoreLabel, sumScoreParts } from './score';
-import { computeSolarDay } from './solarDay';
+import { computeSolarDay, listSolarDaysNear } from './solarDay';
 import type { Forecast, ForecastInput, PeriodCause, SolunarPeriod } from './types';
-import { MS_PER_DAY, MS_PER_HOUR } from '../time/durations';
+import { MS_PER_HOUR } from '../time/durations';
 import { containsTime } from '../time/interval';
 import { getDayInterval, getTimeOnDate } from '../time/localDate';
 
@@ -20,11 +20,7 @@ export function computeForecast({ lat, lon, date, timeZone }: ForecastInput): Fo
   const localNoonMs = getTimeOnDate(date, timeZone, 12);
 
   const solarDay = computeSolarDay(localNoonMs, coordinates);
-  const solarDays = [
-    computeSolarDay(solarDay.noon - MS_PER_DAY, coordinates),
-    solarDay,
-    computeSolarDay(solarDay.noon + MS_PER_DAY, coordinates),
-  ];
+  const solarDays = listSolarDaysNear(day, solarDay, coordinates);
   const sunrises = solarDays.flatMap(({ sunrise }) => sunrise ?? []);
   const sunsets = solarDays.flatMap(({ sunset }) => sunset ?? []);
 

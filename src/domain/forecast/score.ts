@@ -47,10 +47,10 @@ export function sumScoreParts(parts: ScoreParts): number {
   return clamp(Math.round(total), 0, MAX_SCORE);
 }
 
-/** Returns whole numbers that add up to the score. The phase part absorbs the rounding. */
+/** Returns whole numbers that add up to the score. The daylight part absorbs the rounding. */
 export function roundScoreParts(parts: ScoreParts): ScoreParts {
-  const daylight = Math.round(parts.daylight);
-  const phase = sumScoreParts(parts) - parts.majorOverlap - parts.minorOverlap - daylight;
+  const phase = Math.round(parts.phase);
+  const daylight = sumScoreParts(parts) - phase - parts.majorOverlap - parts.minorOverlap;
   return { ...parts, phase, daylight };
 }
 

@@ -1,68 +1,70 @@
-import Supercluster from 'supercluster';
+import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
+import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Coordinates } from './coordinates';
-import {
-  getDegreesPerPoint,
-  type MapCamera,
-  MAX_ZOOM,
-  type Size,
-  unprojectFromViewport,
-} from './mapCamera';
+import { getDegreesPerPoint, type MapCamera, type Size, unprojectFromViewport } from './mapCamera';
 
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 56;
 const VIEWPORT_MARGIN = 60;
 
 /** One position on the map, or several whose pins would overlap. */
 export interface Cluster<Item> extends Coordinates {
   firstItem: Item;
   itemCount: number;
-  /** The zoom at which the cluster splits, or `null` when no zoom splits it. */
-  expansionZoom: number | null;
+  listItems: () => Item[];
 }
 
-export type ClusterIndex<Item> = Supercluster<{ item: Item }, { item: Item }>;
+export type ClusterIndex<Item> = (
+  zoomLevel: number,
+) => Supercluster<{ item: Item }, { item: Item }>;
 
+/** Clusters each zoom level when it is first shown, which costs a tenth of clustering them all. */
 export function createClusterIndex<Item extends Coordinates>(items: Item[]): ClusterIndex<Item> {
-  const index: ClusterIndex<Item> = new Supercluster({
-    radius: CLUSTER_RADIUS,
-    maxZoom: MAX_ZOOM,
+  const points = items.map((item): PointFeature<{ item: Item }> => ({
+    type: 'Feature',
+    properties: { item },
+    geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
+  }));
+  return memoize((zoomLevel: number) => {
     // With a reducer set, a cluster keeps the properties of its first point.
-    reduce: () => {},
+    const options = {
+      radius: CLUSTER_RADIUS,
+      minZoom: zoomLevel,
+      maxZoom: zoomLevel,
+      reduce: noop,
+    };
+    return new Supercluster<{ item: Item }, { item: Item }>(options).load(points);
   });
-  return index.load(
-    items.map((item) => ({
-      type: 'Feature',
-      properties: { item },
-      geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
-    })),
-  );
 }
 
-export function listVisibleClusters<Item>(
+/** A cluster sits on its first item, because those, unlike centroids, never overlap. */
+export function listVisibleClusters<Item extends Coordinates>(
   index: ClusterIndex<Item>,
   camera: MapCamera,
   viewport: Size,
 ): Cluster<Item>[] {
+  const level = index(Math.floor(camera.zoom));
   const halfSpan = (viewport.width / 2 + VIEWPORT_MARGIN) * getDegreesPerPoint(camera.zoom);
   const getLatitudeAt = (y: number): number =>
     unprojectFromViewport({ x: 0, y }, camera, viewport).lat;
   const north = getLatitudeAt(-VIEWPORT_MARGIN);
   const south = getLatitudeAt(viewport.height + VIEWPORT_MARGIN);
 
-  return index
+  return level
     .getClusters([camera.lon - halfSpan, south, camera.lon + halfSpan, north], camera.zoom)
-    .map(({ geometry, properties }) => {
-      const [lon = 0, lat = 0] = geometry.coordinates;
-      if (!('cluster_id' in properties)) {
-        return { lat, lon, firstItem: properties.item, itemCount: 1, expansionZoom: null };
-      }
-      const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
+    .map(({ properties }) => {
+      const { item } = properties;
+      const isGroup = 'cluster_id' in properties;
       return {
-        lat,
-        lon,
-        firstItem: properties.item,
-        itemCount: properties.point_count,
-        expansionZoom: expansionZoom <= MAX_ZOOM ? expansionZoom : null,
+        lat: item.lat,
+        lon: item.lon,
+        firstItem: item,
+        itemCount: isGroup ? properties.point_count : 1,
+        listItems: () =>
+          isGroup
+            ? level.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item)
+            : [item],
       };
     });
 }

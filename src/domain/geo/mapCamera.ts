@@ -25,7 +25,7 @@ export const MAX_ZOOM = 18;
 export const SPOT_ZOOM = 11;
 export const WORLD_CAMERA: MapCamera = { lat: 30, lon: -40, zoom: 0.5 };
 
-const WORLD_SIZE_AT_ZOOM_0 = 512;
+export const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_MERCATOR_LATITUDE = 85.0511;
 const EQUATOR_LENGTH_M = 40_075_017;
 
@@ -41,6 +41,14 @@ function projectLatitude(lat: number): number {
 
 function unprojectLatitude(worldY: number): number {
   return toDegrees(Math.atan(Math.sinh((0.5 - clamp(worldY, 0, 1)) * 2 * Math.PI)));
+}
+
+/** Projects onto the map at zoom 0, whose origin is its northwest corner. */
+export function projectToWorld({ lat, lon }: Coordinates): Point {
+  return {
+    x: (0.5 + lon / 360) * WORLD_SIZE_AT_ZOOM_0,
+    y: projectLatitude(lat) * WORLD_SIZE_AT_ZOOM_0,
+  };
 }
 
 export function getDegreesPerPoint(zoom: number): number {
@@ -122,7 +130,7 @@ function findLongitudeArc(positions: Coordinates[]): { west: number; span: numbe
 }
 
 /** Returns the camera that shows all `positions` inside a centered area of size `area`. */
-export function fitCamera(positions: Coordinates[], area: Size): MapCamera {
+export function fitCamera(positions: Coordinates[], area: Size, maxZoom = SPOT_ZOOM): MapCamera {
   const worldYs = positions.map(({ lat }) => projectLatitude(lat));
   const top = min(worldYs);
   const bottom = max(worldYs);
@@ -134,6 +142,6 @@ export function fitCamera(positions: Coordinates[], area: Size): MapCamera {
   return {
     lat: unprojectLatitude((top + bottom) / 2),
     lon: wrapLongitude(west + span / 2),
-    zoom: clamp(Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0), MIN_ZOOM, SPOT_ZOOM),
+    zoom: clamp(Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0), MIN_ZOOM, maxZoom),
   };
 }

@@ -7,7 +7,7 @@ export const articles = {
     },
     privacy: {
       title: 'Privacy',
-      summary: 'No account, no ads. Your spots stay secret.',
+      summary: 'Your spots stay secret',
       lead: 'Your spots stay secret. We never see your journal.',
     },
     credits: {
@@ -66,7 +66,7 @@ export const articles = {
       },
       mapData: {
         title: 'Maps',
-        text: 'Map tiles © Mapbox. Map data © OpenStreetMap contributors.',
+        text: 'Map tiles © Mapbox. Map data © OpenStreetMap contributors. The offline map’s coastlines are from Natural Earth.',
       },
       design: {
         title: 'Type and icons',

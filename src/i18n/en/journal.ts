@@ -66,7 +66,7 @@ export const journal = {
     pond: 'Pond',
     reservoir: 'Reservoir',
     saltwater_shore: 'Saltwater shore',
-    saltwater_offshore: 'Offshore',
+    saltwater_offshore: 'Saltwater offshore',
     estuary: 'Estuary',
   },
   conditions: {
@@ -80,7 +80,7 @@ export const journal = {
       snow: 'Snow',
     },
     clarity: { clear: 'Clear', stained: 'Stained', muddy: 'Muddy' },
-    tide: { none: 'No tide', low: 'Low', rising: 'Rising', high: 'High', falling: 'Falling' },
+    tide: { none: 'None', low: 'Low', rising: 'Rising', high: 'High', falling: 'Falling' },
     current: { none: 'None', slow: 'Slow', moderate: 'Moderate', strong: 'Strong' },
     pressureTrend: { rising: 'Rising', steady: 'Steady', falling: 'Falling' },
     windDir: {

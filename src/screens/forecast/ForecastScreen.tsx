@@ -1,5 +1,5 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useFocusEffect, useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -31,12 +31,8 @@ export function ForecastScreen(): ReactElement {
   const scrollerRef = useRef<ScrollView>(null);
 
   useScrollToTop(scrollerRef);
-  useEffect(() => {
-    // A day or spot chosen on another tab opens at its score.
-    if (!navigation.isFocused()) {
-      scrollerRef.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [forecast, navigation]);
+  // A day or spot chosen on another tab opens at its score.
+  useFocusEffect(useCallback(() => scrollerRef.current?.scrollTo({ y: 0, animated: false }), []));
 
   return (
     <Page isEdgeToEdge>

@@ -53,7 +53,10 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
           title={t('insights.loading.title')}
           message={t('insights.loading.message')}
         >
-          <AnalysisProgress progress={progress} />
+          <AnalysisProgress
+            completedCount={progress.analyses.length}
+            totalCount={progress.entries.length}
+          />
         </StatusView>
       );
     }

@@ -19,8 +19,9 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import { useAppDispatch } from '@/hooks/useStore';
 import { chooseCoordinates } from '@/store/location/locationThunks';
 
-const MAP_HEIGHT_FRACTION = 0.46;
-const MIN_MAP_HEIGHT = 250;
+// The title bar, search box, coordinate fields and button, with the system bars.
+const SURROUNDING_HEIGHT = 400;
+const MIN_MAP_HEIGHT = 240;
 
 export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export function LocationPickerScreen(): ReactElement {
       <SearchBox placeholder={t('search.placeholder')} query={query} onChange={setQuery} />
       {query.trim() === '' ? (
         <>
-          <CoordinateMap height={Math.max(MIN_MAP_HEIGHT, height * MAP_HEIGHT_FRACTION)} />
+          <CoordinateMap height={Math.max(MIN_MAP_HEIGHT, height - SURROUNDING_HEIGHT)} />
           <FieldHint icon="gesture-tap" text={t('location.pickerHint')} />
         </>
       ) : (

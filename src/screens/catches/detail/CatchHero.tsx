@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { DetailHero } from '@/components/journal/DetailHero';
 import { Row } from '@/components/layout/Row';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { Landscape } from '@/components/sky/Landscape';
 import { AppText } from '@/components/text/AppText';
 import { Badge } from '@/components/text/Badge';
-import { Glyph } from '@/components/text/Glyph';
+import { getSkyPhase } from '@/domain/forecast/skyLight';
 import type { JournalEntry } from '@/domain/journal/journal';
 import { getNameKey } from '@/domain/journal/names';
 import { RECORD_MEASURES } from '@/domain/journal/personalBests';
@@ -27,24 +27,13 @@ import { formatClockTime } from '@/i18n/formatTime';
 import { selectPersonalBest } from '@/store/catches/catchSelectors';
 import { deleteCatch } from '@/store/catches/catchThunks';
 import { selectToday } from '@/store/clock/clockSelectors';
-import { applyOpacity, colors } from '@/theme';
+import { colors } from '@/theme';
 
 const PHOTO_HEIGHT_FRACTION = 0.2;
 
 export interface CatchProps {
   entry: JournalEntry;
   catchRecord: CatchRecord;
-}
-
-function FishBackdrop({ color }: { color: string }): ReactElement {
-  return (
-    <LinearGradient
-      colors={[applyOpacity(color, 0.34), applyOpacity(color, 0.04)]}
-      style={styles.backdrop}
-    >
-      <Glyph name="fish" size={120} color={applyOpacity(color, 0.85)} />
-    </LinearGradient>
-  );
 }
 
 export function CatchHero({ entry, catchRecord }: CatchProps): ReactElement {
@@ -62,11 +51,16 @@ export function CatchHero({ entry, catchRecord }: CatchProps): ReactElement {
   );
   const photo = findCatchPhoto(entry, catchRecord);
   const timeMs = Date.parse(catchRecord.caughtAt);
-  const backdropColor = recordMeasures.length > 0 ? colors.trophy : colors.primary;
 
   return (
     <DetailHero
-      picture={photo ? <PhotoImage photo={photo} /> : <FishBackdrop color={backdropColor} />}
+      picture={
+        photo ? (
+          <PhotoImage photo={photo} />
+        ) : (
+          <Landscape skyPhase={getSkyPhase(timeMs, entry.trip)} seed={tripId} />
+        )
+      }
       clearHeight={photo ? height * PHOTO_HEIGHT_FRACTION : 56}
       editLabel={t('catches.edit')}
       deleteLabel={t('catches.delete')}
@@ -113,7 +107,3 @@ export function CatchHero({ entry, catchRecord }: CatchProps): ReactElement {
     </DetailHero>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 80 },
-});

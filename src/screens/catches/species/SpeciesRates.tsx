@@ -17,7 +17,10 @@ export function SpeciesRates({ speciesKey }: { speciesKey: string }): ReactEleme
           insights={computeInsights(progress.analyses, { ...EMPTY_INSIGHTS_FILTER, speciesKey })}
         />
       ) : (
-        <AnalysisProgress progress={progress} />
+        <AnalysisProgress
+          completedCount={progress.analyses.length}
+          totalCount={progress.entries.length}
+        />
       )}
     </Panel>
   );

@@ -25,6 +25,9 @@ export function TripCatches({ entry }: { entry: JournalEntry }): ReactElement {
   const nowMs = useAppSelector(selectNowMs);
   const recordCatchIds = useAppSelector(selectRecordCatchIds);
   const interval = getTripInterval(entry, nowMs);
+  const range = padToWholeHours(interval, trip.timeZone);
+  const isTripInProgress = isInProgress(entry, nowMs);
+  const isOpenEnded = isTripInProgress && trip.endAt === null;
   const items = entry.catches.map((catchRecord) => {
     const timeMs = Date.parse(catchRecord.caughtAt);
     return {
@@ -42,12 +45,12 @@ export function TripCatches({ entry }: { entry: JournalEntry }): ReactElement {
 
   return (
     <>
-      {isInProgress(entry, nowMs) && <TripInProgressCard entry={entry} />}
+      {isTripInProgress && <TripInProgressCard entry={entry} />}
       <Panel title={title} accessory={<PeriodLegend />}>
         <SolunarTimeline
           observer={trip}
-          range={padToWholeHours(interval, trip.timeZone)}
-          highlightedRange={interval}
+          range={range}
+          highlightedRange={isOpenEnded ? { ...interval, end: range.end } : interval}
           markers={items}
         />
       </Panel>
