@@ -8,7 +8,7 @@ export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 export const waterTypeIcons: Record<WaterType, GlyphName> = {
   lake: 'waves',
   river: 'waves-arrow-right',
-  stream: 'wave',
+  stream: 'sine-wave',
   pond: 'water-outline',
   reservoir: 'hydro-power',
   saltwater_shore: 'lighthouse',

@@ -40,3 +40,16 @@ test('Save scrolls to the first error', async ({ app }) => {
 
   await expect(app.getText('End time must be after the start time')).toBeInViewport();
 });
+
+test('a large journal mounts only a few rows while another screen covers it', async ({
+  app,
+  page,
+}) => {
+  await app.openApp({ scenario: 'large' });
+  await app.openTab('Journal');
+
+  await app.pressButton('Insights');
+  await expect(app.getText('Does the moon work for you?')).toBeVisible();
+
+  expect(await page.getByLabel(/10 catches/).count()).toBeLessThan(50);
+});

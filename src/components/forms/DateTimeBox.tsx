@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getLocalDate } from '@/domain/time/localDate';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatDay } from '@/i18n/formatDate';
@@ -10,6 +11,8 @@ import { selectToday } from '@/store/clock/clockSelectors';
 
 import { PickerBox, type PickerBoxProps } from './PickerBox';
 import { DateTimeDialog, type DateTimeDialogProps } from '../overlays/DateTimeDialog';
+
+const MODE_ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' } as const;
 
 interface DateTimeBoxProps
   extends
@@ -28,6 +31,7 @@ export function DateTimeBox({
   onChange,
   ...boxProps
 }: DateTimeBoxProps): ReactElement {
+  const { isCompact } = useLayoutClass();
   const dialog = useDisclosure();
   const timeFormat = useTimeFormat(timeZone);
   const today = useAppSelector(selectToday);
@@ -42,7 +46,7 @@ export function DateTimeBox({
         {...boxProps}
         text={placeholder || valueText}
         isPlaceholder={Boolean(placeholder)}
-        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+        icon={isCompact ? null : MODE_ICONS[mode]}
         onPress={dialog.open}
       />
       {dialog.isOpen && (

@@ -13,7 +13,7 @@ export interface PickerBoxProps {
   label: string;
   text: string;
   isPlaceholder?: boolean;
-  icon?: GlyphName;
+  icon?: GlyphName | null;
   /** Drawn in place of the icon, and spoken after the value. */
   accessory?: { element: ReactNode; label: string } | null;
   error?: string;
@@ -46,7 +46,8 @@ export function PickerBox({
       >
         {text}
       </AppText>
-      {accessory?.element ?? <Glyph name={icon} size={20} color={colors.foregroundSecondary} />}
+      {accessory?.element ??
+        (icon && <Glyph name={icon} size={20} color={colors.foregroundSecondary} />)}
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import { RoundButton } from '../controls/RoundButton';
 import { Row } from '../layout/Row';
 
 const FADE_HEIGHT = 44;
+const TABLET_HEIGHT_SCALE = 1.5;
 const FADE_COLORS = [
   applyOpacity(colors.canvas, 0),
   applyOpacity(colors.canvas, 0.72),
@@ -55,6 +56,7 @@ export function DetailHero({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { isTablet } = useLayoutClass();
   const isListSelection = useIsListSelection();
   return (
     <View style={[styles.hero, { paddingTop: top }]}>
@@ -78,7 +80,7 @@ export function DetailHero({
           onPress={onDelete}
         />
       </Row>
-      <View style={{ height: clearHeight }}>
+      <View style={{ height: isTablet ? TABLET_HEIGHT_SCALE * clearHeight : clearHeight }}>
         {onPicturePress && (
           <Pressable
             role="button"
@@ -88,7 +90,7 @@ export function DetailHero({
           />
         )}
       </View>
-      <LinearGradient colors={FADE_COLORS} style={styles.caption}>
+      <LinearGradient colors={FADE_COLORS} locations={[0, 0.42, 1]} style={styles.caption}>
         {children}
       </LinearGradient>
     </View>

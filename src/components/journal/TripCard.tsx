@@ -6,6 +6,7 @@ import { getScoreLabel } from '@/domain/forecast/score';
 import type { JournalEntry } from '@/domain/journal/journal';
 import { findCoverPhoto } from '@/domain/journal/photos';
 import { getTripDate } from '@/domain/journal/trips';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTripTitle } from '@/hooks/useTripTitle';
 import { formatDay } from '@/i18n/formatDate';
@@ -36,6 +37,7 @@ export const TripCard = memo(function TripCard({
 }: TripCardProps): ReactElement {
   const { t } = useTranslation();
   const { trip } = entry;
+  const { hasLargeText } = useLayoutClass();
   const title = useTripTitle(trip);
   const today = useAppSelector(selectToday);
   const hasRecord = useAppSelector((state) => selectRecordTripIds(state).has(trip.id));
@@ -63,8 +65,10 @@ export const TripCard = memo(function TripCard({
       <View style={styles.thumbnail}>
         <TripPicture trip={trip} photo={findCoverPhoto(entry)} />
       </View>
-      <Column gap="xxs" isFlexible>
-        <AppText variant="rowTitle">{title}</AppText>
+      <Column gap="xxs" isFlexible style={hasLargeText && styles.wideText}>
+        <AppText variant="rowTitle" numberOfLines={hasLargeText ? undefined : 2}>
+          {title}
+        </AppText>
         <AppText variant="detail">{joinDetails(details)}</AppText>
         <Row canWrap style={styles.summary}>
           <Glyph name="fish" size={16} color={colors.foregroundSecondary} />
@@ -85,7 +89,14 @@ export const TripCard = memo(function TripCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  wideText: { minWidth: '65%' },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+  },
   thumbnail: {
     width: 72,
     height: 72,

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useCommand } from '@/hooks/useCommand';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLastLocationName } from '@/hooks/useLastLocationName';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { joinPhrases } from '@/i18n/formatText';
 import {
@@ -25,6 +26,7 @@ export function LocationSwitcher({ tone }: { tone: ControlTone }): ReactElement 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const runCommand = useCommand();
+  const { isCompact, hasLargeText } = useLayoutClass();
   const sheet = useDisclosure();
   const lastLocationName = useLastLocationName();
   const activeSpot = useAppSelector(selectActiveSpot);
@@ -54,11 +56,11 @@ export function LocationSwitcher({ tone }: { tone: ControlTone }): ReactElement 
       <PillButton
         isSmall
         tone={tone}
-        icon="map-marker"
+        icon={isCompact ? undefined : 'map-marker'}
         trailingIcon="chevron-down"
         label={isReadingPosition && activeSpot === null ? t('location.locating') : locationName}
         aria-label={joinPhrases([t('location.switcherTitle'), locationName])}
-        maxLineCount={1}
+        maxLineCount={hasLargeText ? undefined : 1}
         style={styles.button}
         onPress={sheet.open}
       />

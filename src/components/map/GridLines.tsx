@@ -11,6 +11,7 @@ import { colors, fontFamilies } from '@/theme';
 import { LandLayer } from './LandLayer';
 
 const LABEL_MARGIN = 6;
+const PARALLEL_LABEL_X = 18;
 const LABEL_WIDTH = 64;
 // Keeps latitude labels clear of the scale bar and the longitude labels.
 const BOTTOM_CLEARANCE = 64;
@@ -54,7 +55,7 @@ export function GridLines({
         <G fill={colors.foregroundSecondary} fontFamily={fontFamilies.regular} fontSize={11}>
           {listLabelled(graticule.parallels, bottom - BOTTOM_CLEARANCE).map(
             ({ degrees, offset }) => (
-              <Text key={degrees} x={LABEL_MARGIN} y={offset - LABEL_MARGIN}>
+              <Text key={degrees} x={PARALLEL_LABEL_X} y={offset - LABEL_MARGIN}>
                 {formatCoordinate(degrees, 'lat')}
               </Text>
             ),

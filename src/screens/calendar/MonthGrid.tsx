@@ -32,7 +32,7 @@ function DayCell({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayoutClass();
+  const { isTablet, isCompact } = useLayoutClass();
   const color = scoreColors[day.label];
   const tint = { backgroundColor: applyOpacity(color, TINT_OPACITIES[day.label]) };
   return (
@@ -50,7 +50,7 @@ function DayCell({
           >
             {getDayOfMonth(day.date)}
           </AppText>
-          <Moon size={13} phase={day} />
+          <Moon size={isCompact ? 10 : 13} phase={day} />
         </Row>
         <AppText
           variant="numeral"

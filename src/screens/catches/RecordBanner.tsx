@@ -14,6 +14,7 @@ import { Glyph } from '@/components/text/Glyph';
 import { Numeral } from '@/components/text/Numeral';
 import type { NewRecord } from '@/domain/journal/newRecord';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTimeout } from '@/hooks/useTimeout';
@@ -34,6 +35,7 @@ function RecordBanner({ newRecord }: { newRecord: NewRecord }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
+  const variant = useLayoutClass().isCompact ? 'numeral' : 'heading';
   const settings = useAppSelector(selectSettings);
   const species = useAppSelector((state) => selectPersonalBest(state, speciesKey))?.name;
   const subtitle = isFirstOfSpecies ? t('bests.firstOfSpecies', { species }) : species;
@@ -76,14 +78,14 @@ function RecordBanner({ newRecord }: { newRecord: NewRecord }): ReactElement {
             <Glyph name="trophy" size={26} color={colors.onPrimary} />
           </View>
           <Column gap="xxs" isFlexible>
-            <AppText variant="heading" color={colors.trophy} style={styles.title}>
+            <AppText variant={variant} color={colors.trophy} style={styles.title}>
               {t('bests.newRecord')}
             </AppText>
             <AppText>{subtitle}</AppText>
             <Row canWrap gap="lg" style={styles.improvements}>
               {improvements.map(({ parts, gainText, spokenText: key }) => (
                 <Row key={key} gap="xs" style={styles.improvement}>
-                  <Numeral parts={parts} />
+                  <Numeral variant={variant} parts={parts} />
                   <AppText variant="detailStrong" color={colors.live}>
                     {gainText}
                   </AppText>

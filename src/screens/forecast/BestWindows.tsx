@@ -16,6 +16,7 @@ import { PeriodSheet } from '@/components/timeline/PeriodSheet';
 import { getWindowProgress } from '@/domain/forecast/periodStatus';
 import { MAX_RATING } from '@/domain/forecast/ratings';
 import type { FishingWindow, Forecast } from '@/domain/forecast/types';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { joinDetails, joinPhrases } from '@/i18n/formatText';
@@ -37,6 +38,7 @@ function WindowRow({
 }: WindowRowProps): ReactElement {
   const { t } = useTranslation();
   const timeFormat = useTimeFormat(timeZone);
+  const { isCompact } = useLayoutClass();
   const nowMs = useAppSelector(selectViewedNowMs);
   const progress = nowMs === null ? 'upcoming' : getWindowProgress(window, nowMs);
   const dayNote = formatAdjacentDayNote(window, date, timeZone);
@@ -74,7 +76,7 @@ function WindowRow({
           <Glyph
             key={index}
             name="fish"
-            size={15}
+            size={isCompact ? 12 : 15}
             color={index < window.rating ? color : colors.outlineStrong}
           />
         ))}

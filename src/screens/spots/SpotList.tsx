@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { StatusView } from '@/components/feedback/StatusView';
-import { listStyles, TOP_ANCHORED_LIST } from '@/components/layout/listStyles';
+import { listStyles } from '@/components/layout/listStyles';
+import { RecyclingList } from '@/components/layout/RecyclingList';
 import { RoundLandscape } from '@/components/sky/RoundLandscape';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedSpots } from '@/store/spots/spotSelectors';
@@ -41,7 +41,7 @@ export function SpotList({ selectedSpotId, onOpen }: SpotListProps): ReactElemen
   return (
     <>
       <SpotCountHeader spotCount={spots.length} />
-      <FlashList
+      <RecyclingList
         data={spots}
         keyExtractor={(spot) => spot.id}
         renderItem={({ item: spot }) => (
@@ -49,7 +49,6 @@ export function SpotList({ selectedSpotId, onOpen }: SpotListProps): ReactElemen
             <SpotPanel spot={spot} isSelected={spot.id === selectedSpotId} onOpen={onOpen} />
           </View>
         )}
-        maintainVisibleContentPosition={TOP_ANCHORED_LIST}
         contentContainerStyle={listStyles.content}
       />
     </>

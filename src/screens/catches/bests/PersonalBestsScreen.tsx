@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +7,9 @@ import { ChipScroller } from '@/components/controls/ChipScroller';
 import { PillButton } from '@/components/controls/PillButton';
 import { StatusView } from '@/components/feedback/StatusView';
 import { Column } from '@/components/layout/Column';
-import { listStyles, TOP_ANCHORED_LIST } from '@/components/layout/listStyles';
+import { listStyles } from '@/components/layout/listStyles';
 import { Page } from '@/components/layout/Page';
+import { RecyclingList } from '@/components/layout/RecyclingList';
 import { TitleBar } from '@/components/layout/TitleBar';
 import {
   findLatestRecordCatch,
@@ -62,7 +62,7 @@ export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>
           />
         </StatusView>
       ) : (
-        <FlashList
+        <RecyclingList
           data={sortPersonalBests(personalBests, order)}
           keyExtractor={(personalBest) => personalBest.speciesKey}
           renderItem={({ item }) => (
@@ -71,7 +71,6 @@ export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>
             </View>
           )}
           ListHeaderComponent={header}
-          maintainVisibleContentPosition={TOP_ANCHORED_LIST}
           contentContainerStyle={listStyles.content}
         />
       )}

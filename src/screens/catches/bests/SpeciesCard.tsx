@@ -78,7 +78,7 @@ export function SpeciesCard({ personalBest }: { personalBest: PersonalBest }): R
         detail={t('bests.catchCount', { count: catchCount })}
         onPress={() => navigation.navigate('Species', { speciesKey })}
       />
-      <EqualColumns minColumnWidth={135}>
+      <EqualColumns minColumnWidth={140}>
         {RECORD_MEASURES.map((measure) => (
           <RecordTile key={measure} personalBest={personalBest} measure={measure} />
         ))}

@@ -10,6 +10,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Landscape } from '@/components/sky/Landscape';
 import { AppText } from '@/components/text/AppText';
 import { Badge } from '@/components/text/Badge';
+import { RecordTitle } from '@/components/text/RecordTitle';
 import { getSkyPhase } from '@/domain/forecast/skyLight';
 import type { JournalEntry } from '@/domain/journal/journal';
 import { getNameKey } from '@/domain/journal/names';
@@ -85,9 +86,7 @@ export function CatchHero({ entry, catchRecord }: CatchProps): ReactElement {
           <Badge label={t('catches.kept')} color={colors.foregroundSecondary} />
         )}
       </Row>
-      <AppText variant="title" role="heading">
-        {personalBest?.name}
-      </AppText>
+      <RecordTitle>{personalBest?.name ?? species}</RecordTitle>
       <AppText variant="detail" color={colors.foreground}>
         {joinDetails([
           formatDay(getLocalDate(timeMs, entry.trip.timeZone), today),

@@ -8,7 +8,7 @@ import {
   getDurationParts,
   type TimeFormat,
 } from '@/i18n/formatTime';
-import { formatWindowCause } from '@/i18n/formatWindow';
+import { formatAdjacentDayNote, formatWindowCause } from '@/i18n/formatWindow';
 import { colors, periodColors } from '@/theme';
 
 export interface StatusContent {
@@ -86,9 +86,13 @@ export function describeBestWindow({ forecast, timeFormat }: StatusContext): Sta
   if (window === undefined) {
     return describeNoPeriod();
   }
+  const dayNote = formatAdjacentDayNote(window, forecast.date, forecast.timeZone);
   return {
     color: periodColors[window.kind],
     title: t('status.bestWindow'),
-    detail: joinDetails([t(`periods.kinds.${window.kind}`), formatEventRange(window, timeFormat)]),
+    detail: joinDetails([
+      formatEventRange(window, timeFormat),
+      dayNote ?? t(`periods.kinds.${window.kind}`),
+    ]),
   };
 }

@@ -8,6 +8,7 @@ import { TripPicture } from '@/components/journal/TripPicture';
 import { Row } from '@/components/layout/Row';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { AppText } from '@/components/text/AppText';
+import { RecordTitle } from '@/components/text/RecordTitle';
 import type { JournalEntry } from '@/domain/journal/journal';
 import { findCoverPhoto } from '@/domain/journal/photos';
 import type { Photo } from '@/domain/journal/records';
@@ -56,9 +57,7 @@ export function TripHero({ entry, primaryAction, onPhotoPress }: TripHeroProps):
       onPicturePress={coverPhoto ? () => onPhotoPress(coverPhoto) : undefined}
     >
       <Row isSpread>
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
+        <RecordTitle>{title}</RecordTitle>
         <ScoreBadge score={trip.biteScore} />
       </Row>
       <AppText variant="detail" color={colors.foreground}>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,8 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/controls/FloatingButton'
 import { StatusView } from '@/components/feedback/StatusView';
 import { TripCard } from '@/components/journal/TripCard';
 import { TripInProgressCard } from '@/components/journal/TripInProgressCard';
-import { listStyles, TOP_ANCHORED_LIST } from '@/components/layout/listStyles';
+import { listStyles } from '@/components/layout/listStyles';
+import { RecyclingList } from '@/components/layout/RecyclingList';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import { isMonthSection, type JournalRow, type MonthSection } from '@/domain/journal/journalRows';
@@ -74,7 +75,7 @@ export function TripList({ selectedTripId, onTripPress }: TripListProps): ReactE
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
@@ -83,7 +84,6 @@ export function TripList({ selectedTripId, onTripPress }: TripListProps): ReactE
       ListHeaderComponent={
         entryInProgress && <TripInProgressCard entry={entryInProgress} onPress={onTripPress} />
       }
-      maintainVisibleContentPosition={TOP_ANCHORED_LIST}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -6,6 +6,7 @@ import { DetailHero } from '@/components/journal/DetailHero';
 import { Row } from '@/components/layout/Row';
 import { Landscape } from '@/components/sky/Landscape';
 import { AppText } from '@/components/text/AppText';
+import { RecordTitle } from '@/components/text/RecordTitle';
 import { getSkyPhase } from '@/domain/forecast/skyLight';
 import type { Spot } from '@/domain/journal/records';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -33,9 +34,7 @@ export function SpotHero({ spot }: { spot: Spot }): ReactElement {
       onDelete={deletion.open}
     >
       <Row isSpread>
-        <AppText variant="title" role="heading">
-          {spot.name}
-        </AppText>
+        <RecordTitle>{spot.name}</RecordTitle>
         <FavoriteButton spot={spot} />
       </Row>
       <AppText selectable variant="detail" color={colors.foreground}>

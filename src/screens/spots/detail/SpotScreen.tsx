@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +5,9 @@ import { View } from 'react-native';
 import { PillButton } from '@/components/controls/PillButton';
 import { TripCard } from '@/components/journal/TripCard';
 import { Column } from '@/components/layout/Column';
-import { listStyles, TOP_ANCHORED_LIST } from '@/components/layout/listStyles';
+import { listStyles } from '@/components/layout/listStyles';
 import { Page } from '@/components/layout/Page';
+import { RecyclingList } from '@/components/layout/RecyclingList';
 import { RemovedRecordRedirect } from '@/components/layout/RemovedRecordRedirect';
 import { Row } from '@/components/layout/Row';
 import { useStatusBarBacking } from '@/components/layout/useStatusBarBacking';
@@ -56,7 +56,7 @@ export function SpotScreen({ route, navigation }: ScreenProps<'SpotDetail'>): Re
   );
   return (
     <Page isEdgeToEdge>
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={(entry) => entry.trip.id}
         renderItem={({ item: entry }) => (
@@ -68,7 +68,6 @@ export function SpotScreen({ route, navigation }: ScreenProps<'SpotDetail'>): Re
           </View>
         )}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={TOP_ANCHORED_LIST}
         onScroll={handleScroll}
       />
       {backing}
