@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '@/domain/geo/mapCamera';
+import type { Size } from '@/domain/geo/geometry';
 
 /** The size is `null` until the first layout. A hidden view keeps its last size. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

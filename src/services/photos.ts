@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/geo/mapCamera';
+import type { Size } from '@/domain/geo/geometry';
 
 export type PhotoSource = 'camera' | 'library';
 

@@ -1,7 +1,8 @@
 import type { ComponentType, ReactElement, SetStateAction } from 'react';
 
 import type { Coordinates } from '@/domain/geo/coordinates';
-import type { MapCamera, Size } from '@/domain/geo/mapCamera';
+import type { Size } from '@/domain/geo/geometry';
+import type { MapCamera } from '@/domain/geo/mapCamera';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';

@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
 import { compareByReference, type Journal, type JournalEntry } from '@/domain/journal/journal';
-import type { Spot } from '@/domain/journal/records';
+import type { CatchRecord, Spot, Trip } from '@/domain/journal/records';
+import { isKnownTimeZone } from '@/domain/time/localDate';
 
 import { SHARD_COUNT } from './manifest';
 import { StorageError } from './StorageError';
@@ -67,17 +68,32 @@ export function serializeShard(shard: Shard): string {
   return text;
 }
 
-function hasSpotShape(spot: Spot): boolean {
-  return typeof spot.id === 'string';
+function hasSpotShape({ id, name, lat, lon }: Spot): boolean {
+  return (
+    typeof id === 'string' &&
+    typeof name === 'string' &&
+    Number.isFinite(lat) &&
+    Number.isFinite(lon)
+  );
+}
+
+function hasTripShape({ id, startAt, timeZone }: Trip): boolean {
+  return (
+    typeof id === 'string' && Number.isFinite(Date.parse(startAt)) && isKnownTimeZone(timeZone)
+  );
+}
+
+function hasCatchShape({ species, caughtAt }: CatchRecord): boolean {
+  return typeof species === 'string' && typeof caughtAt === 'string';
 }
 
 function hasEntryShape({ trip, catches, photos }: JournalEntry): boolean {
-  return typeof trip.id === 'string' && Array.isArray(catches) && Array.isArray(photos);
+  return hasTripShape(trip) && catches.every(hasCatchShape) && Array.isArray(photos);
 }
 
 /**
- * Checks the structure only. Records are validated before they are written, and validating
- * 50,000 of them again would cost many times the parse at every launch.
+ * Checks only the fields that the app indexes. Records are validated before they are written, and
+ * validating 50,000 of them in full would cost many times the parse at every launch.
  */
 export function parseShard(text: string): Shard {
   const shard: Shard = JSON.parse(text);

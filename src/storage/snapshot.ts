@@ -74,6 +74,16 @@ async function ensureManifestText(store: KeyValueStore, hasDataKeys: boolean): P
   return emptyText;
 }
 
+/** Removes a partial write, which on a full disk would keep the next commit from fitting. */
+async function writeNewValues(store: KeyValueStore, values: [string, string][]): Promise<void> {
+  try {
+    await store.writeValues(values);
+  } catch (error) {
+    await Promise.allSettled([store.removeValues(values.map(([key]) => key))]);
+    throw error;
+  }
+}
+
 async function replaceManifest(
   store: KeyValueStore,
   manifest: Manifest,
@@ -113,7 +123,7 @@ export async function writeSnapshot(
   });
 
   const previousManifestText = await ensureManifestText(store, storedKeys.some(isDataKey));
-  await store.writeValues(values);
+  await writeNewValues(store, values);
   await replaceManifest(store, manifest, previousManifestText);
   // The commit is complete. Keys that cannot be removed now are removed by the next one.
   await Promise.allSettled([store.removeValues(listSupersededKeys(storedKeys, manifest))]);

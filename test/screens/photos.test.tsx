@@ -55,6 +55,7 @@ it('keeps the other photos when one fails', async () => {
 it('deletes the file of a photo removed before saving', async () => {
   await pickPhotos(times(2, createImage));
   await pressButton('Remove photo 1');
+  await pressButton('Remove');
 
   const [photo] = await saveAndReadPhotos();
 

@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geo/mapCamera';
+import type { Point } from '@/domain/geo/geometry';
 
 export function buildLinePath(points: Point[]): string {
   return points

@@ -12,14 +12,14 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 import { Glyph } from '../text/Glyph';
 
-const TOAST_DURATION_MS = 5000;
+const TOAST_DURATIONS_MS = { success: 2500, error: 7000 };
 
 function Toast({ message }: { message: ToastMessage }): ReactElement {
   const dispatch = useAppDispatch();
   const isError = message.tone === 'error';
   const color = isError ? colors.error : colors.live;
   useAnnouncement(message.text);
-  useTimeout(() => dispatch(toastDismissed()), TOAST_DURATION_MS, message);
+  useTimeout(() => dispatch(toastDismissed()), TOAST_DURATIONS_MS[message.tone], message);
 
   return (
     <TopBanner borderColor={color}>

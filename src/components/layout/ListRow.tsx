@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { joinPhrases } from '@/i18n/formatText';
 import { colors, type GlyphName, spacing } from '@/theme';
 
@@ -32,10 +33,12 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useLayoutClass();
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow, style];
   const content = (
     <>
       {icon ? <Glyph name={icon} color={iconColor} /> : leading}
-      <Column gap="xxs" isFlexible>
+      <Column gap="xxs" isFlexible style={hasLargeText && styles.wideText}>
         <Row gap="xs">
           <AppText variant="rowTitle">{title}</AppText>
           {titleAccessory}
@@ -46,14 +49,10 @@ export function ListRow({
     </>
   );
   if (!touchableProps.onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable
-      aria-label={joinPhrases([title, detail])}
-      style={[styles.row, style]}
-      {...touchableProps}
-    >
+    <Touchable aria-label={joinPhrases([title, detail])} style={rowStyle} {...touchableProps}>
       {content}
       {trailing === undefined && <Glyph name="chevron-right" color={colors.foregroundTertiary} />}
     </Touchable>
@@ -68,4 +67,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { minWidth: '60%' },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
+import type { Size } from '@/domain/geo/geometry';
 import { computeGraticule, type Graticule, type GridLine } from '@/domain/geo/graticule';
-import type { Size } from '@/domain/geo/mapCamera';
 import { formatCoordinate } from '@/i18n/formatCoordinates';
 import type { MapSurfaceProps } from '@/services/views';
 import { colors, fontFamilies } from '@/theme';

@@ -3,13 +3,9 @@ import once from 'lodash/once';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import type { Size } from '@/domain/geo/geometry';
 import { listLandOutlines } from '@/domain/geo/landOutlines';
-import {
-  type MapCamera,
-  projectToWorld,
-  type Size,
-  WORLD_SIZE_AT_ZOOM_0,
-} from '@/domain/geo/mapCamera';
+import { type MapCamera, projectToWorld, WORLD_SIZE_AT_ZOOM_0 } from '@/domain/geo/mapCamera';
 import { colors } from '@/theme';
 
 import { buildLinePath } from '../charts/buildLinePath';

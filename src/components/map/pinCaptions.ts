@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geo/mapCamera';
+import type { Point } from '@/domain/geo/geometry';
 
 export const CAPTION_WIDTH = 124;
 const CAPTION_HEIGHT = 20;

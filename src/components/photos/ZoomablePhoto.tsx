@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Size } from '@/domain/geo/mapCamera';
+import type { Size } from '@/domain/geo/geometry';
 import type { Photo } from '@/domain/journal/records';
 
 import { PhotoImage } from './PhotoImage';

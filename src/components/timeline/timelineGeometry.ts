@@ -6,7 +6,7 @@ import { getMoonLimbAltitude } from '@/domain/forecast/altitude';
 import { listForecastsInInterval, listWindowsInInterval } from '@/domain/forecast/forecastCache';
 import { getSkyLight, type SkyLight } from '@/domain/forecast/skyLight';
 import type { FishingWindow, Observer, SunEventName } from '@/domain/forecast/types';
-import type { Point } from '@/domain/geo/mapCamera';
+import type { Point } from '@/domain/geo/geometry';
 import { MS_PER_MINUTE } from '@/domain/time/durations';
 import {
   containsTime,

@@ -3,7 +3,8 @@ import noop from 'lodash/noop';
 import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Coordinates } from './coordinates';
-import { getDegreesPerPoint, type MapCamera, type Size, unprojectFromViewport } from './mapCamera';
+import type { Size } from './geometry';
+import { getDegreesPerPoint, type MapCamera, unprojectFromViewport } from './mapCamera';
 
 const CLUSTER_RADIUS = 56;
 const VIEWPORT_MARGIN = 60;

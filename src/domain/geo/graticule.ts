@@ -2,11 +2,11 @@ import range from 'lodash/range';
 import round from 'lodash/round';
 
 import { wrapLongitude } from './coordinates';
+import type { Size } from './geometry';
 import {
   getDegreesPerPoint,
   type MapCamera,
   projectToViewport,
-  type Size,
   unprojectFromViewport,
 } from './mapCamera';
 

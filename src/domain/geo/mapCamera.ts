@@ -4,20 +4,11 @@ import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 
 import { type Coordinates, toDegrees, toRadians, wrapLongitude } from './coordinates';
+import type { Point, Size } from './geometry';
 
 /** The center and zoom of a Web Mercator map that is 512 points wide at zoom 0, as in Mapbox. */
 export interface MapCamera extends Coordinates {
   zoom: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export const MIN_ZOOM = 0;

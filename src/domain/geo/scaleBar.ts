@@ -1,5 +1,6 @@
 import { getMetersPerPoint, type MapCamera } from './mapCamera';
 import type { Amount } from '../units/amounts';
+import { floorToRoundNumber } from '../units/roundNumbers';
 import { convertFromMetric, getDisplayUnit, type UnitSystem } from '../units/units';
 
 const MAX_BAR_WIDTH = 110;
@@ -7,12 +8,6 @@ const MAX_BAR_WIDTH = 110;
 export interface ScaleBar {
   distance: Amount;
   width: number;
-}
-
-/** Returns the largest of 1, 2 or 5 times a power of ten that does not exceed `limit`. */
-export function floorToRoundNumber(limit: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(limit));
-  return magnitude * ([5, 2].find((factor) => factor * magnitude <= limit) ?? 1);
 }
 
 function getMaxDistance(camera: MapCamera, units: UnitSystem): Amount {

@@ -1,7 +1,7 @@
 import type { JournalEntry } from './journal';
 import { MAX_PHOTO_EDGE_PX } from './limits';
 import type { CatchRecord, Photo } from './records';
-import type { Size } from '../geo/mapCamera';
+import type { Size } from '../geo/geometry';
 
 export function findCatchPhoto(entry: JournalEntry, catchRecord: CatchRecord): Photo | null {
   return entry.photos.find((photo) => photo.id === catchRecord.photoId) ?? null;

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 
-import { getNameKey } from './names';
-import { findRecordCatch, isCaughtBefore, type RecordMeasure } from './personalBests';
+import { findRecordCatch, type RecordMeasure } from './personalBests';
 import type { CatchRecord } from './records';
 
 const TOP_CATCH_COUNT = 5;
@@ -13,20 +13,16 @@ export interface HistoryPoint {
   isRecord: boolean;
 }
 
-export interface Frequency {
-  name: string;
+export interface Frequency<Item> {
+  item: Item;
   count: number;
 }
 
 /** Returns every catch that has `measure`, in time order. */
 export function listRecordHistory(catches: CatchRecord[], measure: RecordMeasure): HistoryPoint[] {
-  const measuredCatches = catches
-    .filter((catchRecord) => (catchRecord[measure] ?? 0) > 0)
-    .sort((first, second) =>
-      isCaughtBefore(first, second) ? -1 : Number(isCaughtBefore(second, first)),
-    );
+  const measuredCatches = catches.filter((catchRecord) => (catchRecord[measure] ?? 0) > 0);
   let recordValue = 0;
-  return measuredCatches.map((catchRecord) => {
+  return sortBy(measuredCatches, ['caughtAt', 'tripId']).map((catchRecord) => {
     const value = catchRecord[measure] ?? 0;
     const isRecord = value > recordValue;
     recordValue = Math.max(recordValue, value);
@@ -47,15 +43,17 @@ export function listTopCatches(catches: CatchRecord[], count = TOP_CATCH_COUNT):
   return [topCatch, ...listTopCatches(otherCatches, count - 1)];
 }
 
-/** Ignores `null`, and counts names that differ only in case or spacing together. */
-export function findMostFrequentName(names: (string | null)[]): Frequency | null {
-  const frequenciesByKey = new Map<string, Frequency>();
-  for (const name of names) {
-    if (name) {
-      const key = getNameKey(name);
-      const frequency = frequenciesByKey.get(key) ?? { name, count: 0 };
-      frequenciesByKey.set(key, { name: frequency.name, count: frequency.count + 1 });
-    }
+/** Counts items with the same key together, and returns the first item of the largest group. */
+export function findMostFrequent<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Frequency<Item> | null {
+  const frequenciesByKey = new Map<string, Frequency<Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const frequency = frequenciesByKey.get(key) ?? { item, count: 0 };
+    frequency.count += 1;
+    frequenciesByKey.set(key, frequency);
   }
   return maxBy([...frequenciesByKey.values()], 'count') ?? null;
 }

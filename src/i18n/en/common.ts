@@ -18,6 +18,7 @@ export const common = {
     dismiss: 'Dismiss',
     done: 'Done',
     openSettings: 'Open Settings',
+    remove: 'Remove',
     retry: 'Try again',
   },
   time: { today: 'Today', range: '{{start}} – {{end}}', hourUnit: 'h', minuteUnit: 'min' },

@@ -101,6 +101,8 @@ export const journal = {
     add: 'Add photo',
     view: 'View photo',
     remove: 'Remove photo',
+    removeTitle: 'Remove this photo?',
+    removeMessage: 'It will be deleted from your journal when you save.',
     removeNumbered: 'Remove photo {{number}}',
     numbered: 'Photo {{number}} of {{totalCount}}',
     progress: 'Adding photo {{number}} of {{totalCount}}…',

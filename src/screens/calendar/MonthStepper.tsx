@@ -19,7 +19,8 @@ export function MonthStepper({
   onStep: (monthCount: number) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const variant = useLayoutClass().isCompact ? 'heading' : 'title';
+  const { isCompact, hasLargeText } = useLayoutClass();
+  const variant = isCompact || hasLargeText ? 'heading' : 'title';
   return (
     <Row style={styles.row}>
       <AppText variant={variant} role="heading" aria-live="polite" style={styles.title}>

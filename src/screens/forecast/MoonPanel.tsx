@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/layout/Column';
+import { EqualColumns } from '@/components/layout/EqualColumns';
 import { Panel } from '@/components/layout/Panel';
 import { Row } from '@/components/layout/Row';
 import { Moon } from '@/components/sky/Moon';
@@ -24,26 +25,20 @@ function MoonEventTimes({
   const { t } = useTranslation();
   const timeFormat = useTimeFormat(forecast.timeZone);
   const [firstMs, secondMs] = forecast[event];
+  const label = t(`moon.${event}.label`);
+  if (firstMs === undefined) {
+    return <Statistic label={label} variant="control" value={t(`moon.${event}.none`)} />;
+  }
   return (
-    <Column isFlexible>
-      {firstMs === undefined ? (
-        <Statistic
-          label={t(`moon.${event}.label`)}
-          variant="control"
-          value={t(`moon.${event}.none`)}
-        />
-      ) : (
-        <Statistic
-          label={t(`moon.${event}.label`)}
-          value={[getEventTimePart(firstMs, timeFormat)]}
-          note={
-            secondMs === undefined
-              ? null
-              : t('moon.again', { time: formatEventTime(secondMs, timeFormat) })
-          }
-        />
-      )}
-    </Column>
+    <Statistic
+      label={label}
+      value={[getEventTimePart(firstMs, timeFormat)]}
+      note={
+        secondMs === undefined
+          ? null
+          : t('moon.again', { time: formatEventTime(secondMs, timeFormat) })
+      }
+    />
   );
 }
 
@@ -58,8 +53,12 @@ export function MoonPanel({ forecast }: { forecast: Forecast }): ReactElement {
     >
       <Row gap="lg">
         <Moon size={52} phase={forecast} />
-        <MoonEventTimes forecast={forecast} event="moonrises" />
-        <MoonEventTimes forecast={forecast} event="moonsets" />
+        <Column isFlexible>
+          <EqualColumns minColumnWidth={88}>
+            <MoonEventTimes forecast={forecast} event="moonrises" />
+            <MoonEventTimes forecast={forecast} event="moonsets" />
+          </EqualColumns>
+        </Column>
       </Row>
     </Panel>
   );

@@ -1,7 +1,8 @@
 import compact from 'lodash/compact';
 import { type SetStateAction, useMemo, useState } from 'react';
 
-import { fitCamera, type MapCamera, panCamera, type Size } from '@/domain/geo/mapCamera';
+import type { Size } from '@/domain/geo/geometry';
+import { fitCamera, type MapCamera, panCamera } from '@/domain/geo/mapCamera';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSpots } from '@/store/journal/journalSelectors';
 import { selectLastCoordinates } from '@/store/location/locationSelectors';

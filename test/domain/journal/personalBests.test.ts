@@ -3,7 +3,7 @@ import { detectNewRecord } from '@/domain/journal/newRecord';
 import { sortPersonalBests } from '@/domain/journal/personalBestOrder';
 import { computePersonalBest } from '@/domain/journal/personalBests';
 import {
-  findMostFrequentName,
+  findMostFrequent,
   listRecordHistory,
   listTopCatches,
 } from '@/domain/journal/speciesHistory';
@@ -125,5 +125,5 @@ it('ranks top catches by weight, then unweighed ones by length', () => {
 });
 
 it('counts spellings of a technique together', () => {
-  expect(findMostFrequentName(['Fly', 'Jig', null, 'jig '])).toEqual({ name: 'Jig', count: 2 });
+  expect(findMostFrequent(['Fly', 'Jig', 'jig '], getNameKey)).toEqual({ item: 'Jig', count: 2 });
 });

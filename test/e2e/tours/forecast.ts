@@ -31,7 +31,7 @@ export async function visitForecast(app, inspectState) {
   await app.getText('Major · Moon underfoot').click();
   await inspectState('forecast-period-sheet');
   await app.getByRole('button', 'Dismiss').click({ position: { x: 8, y: 8 } });
-  await app.scrollToText('Sun');
+  await app.scrollToText('Golden hour');
   await inspectState('forecast-sun-moon');
   await app.openTab('Calendar');
   await inspectState('calendar');

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RoundButton } from '@/components/controls/RoundButton';
 import { AddPhotoButton } from '@/components/photos/AddPhotoButton';
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { RemovePhotoButton } from '@/components/photos/RemovePhotoButton';
 import type { PhotoIntake } from '@/hooks/usePhotoIntake';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii } from '@/theme';
 
 import type { CatchFormValues } from './catchForm';
 
@@ -20,12 +20,7 @@ export function CatchPhotoField({ intake }: { intake: PhotoIntake }): ReactEleme
   return (
     <View style={styles.preview}>
       <PhotoImage photo={field.value} />
-      <RoundButton
-        tone="translucent"
-        icon="close"
-        label={t('photos.remove')}
-        onPress={() => field.onChange(null)}
-      />
+      <RemovePhotoButton label={t('photos.remove')} onRemove={() => field.onChange(null)} />
     </View>
   );
 }
@@ -33,9 +28,7 @@ export function CatchPhotoField({ intake }: { intake: PhotoIntake }): ReactEleme
 const styles = StyleSheet.create({
   preview: {
     aspectRatio: 3 / 2,
-    alignItems: 'flex-end',
     overflow: 'hidden',
-    padding: spacing.xxs,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,
   },

@@ -1,10 +1,12 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
+import { getNameKey } from '@/domain/journal/names';
 import type { CatchRecord } from '@/domain/journal/records';
-import { findMostFrequentName } from '@/domain/journal/speciesHistory';
+import { findMostFrequent } from '@/domain/journal/speciesHistory';
 import { useAppSelector } from '@/hooks/useStore';
 import { joinDetails } from '@/i18n/formatText';
 import { selectEntriesByTripId, selectSpotsById } from '@/store/journal/journalSelectors';
@@ -14,11 +16,12 @@ export function SpeciesPatterns({ catches }: { catches: CatchRecord[] }): ReactE
   const { t } = useTranslation();
   const entriesByTripId = useAppSelector(selectEntriesByTripId);
   const spotsById = useAppSelector(selectSpotsById);
-  const technique = findMostFrequentName(catches.map((catchRecord) => catchRecord.technique));
-  const spotId = findMostFrequentName(
-    catches.map(({ tripId }) => entriesByTripId.get(tripId)?.trip.spotId ?? null),
+  const techniques = catches.map((catchRecord) => catchRecord.technique);
+  const spots = catches.map(({ tripId }) =>
+    spotsById.get(entriesByTripId.get(tripId)?.trip.spotId),
   );
-  const spot = spotsById.get(spotId?.name);
+  const technique = findMostFrequent(compact(techniques), getNameKey);
+  const spot = findMostFrequent(compact(spots), ({ id }) => id);
   if (!technique && !spot) {
     return null;
   }
@@ -27,21 +30,18 @@ export function SpeciesPatterns({ catches }: { catches: CatchRecord[] }): ReactE
       {technique && (
         <ListRow
           icon="hook"
-          title={technique.name}
+          title={technique.item}
           detail={joinDetails([
             t('species.bestTechnique'),
             t('counts.catches', { count: technique.count }),
           ])}
         />
       )}
-      {spotId && spot && (
+      {spot && (
         <ListRow
           icon="map-marker-outline"
-          title={spot.name}
-          detail={joinDetails([
-            t('species.bestSpot'),
-            t('counts.catches', { count: spotId.count }),
-          ])}
+          title={spot.item.name}
+          detail={joinDetails([t('species.bestSpot'), t('counts.catches', { count: spot.count })])}
         />
       )}
     </RowGroup>

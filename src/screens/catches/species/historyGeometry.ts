@@ -2,8 +2,7 @@ import range from 'lodash/range';
 import round from 'lodash/round';
 import uniqBy from 'lodash/uniqBy';
 
-import type { Point, Size } from '@/domain/geo/mapCamera';
-import { floorToRoundNumber } from '@/domain/geo/scaleBar';
+import type { Point, Size } from '@/domain/geo/geometry';
 import type { HistoryPoint } from '@/domain/journal/speciesHistory';
 import { MS_PER_HOUR } from '@/domain/time/durations';
 import {
@@ -12,6 +11,7 @@ import {
   getFractionAtTime,
   getTimeAtFraction,
 } from '@/domain/time/interval';
+import { floorToRoundNumber } from '@/domain/units/roundNumbers';
 import { convertFromMetric, type Unit } from '@/domain/units/units';
 
 export const VALUE_AXIS_WIDTH = 46;

@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import { getXAtTime } from '@/components/timeline/timelineGeometry';
 import { getSunAltitude, SUN_HORIZON_DEGREES } from '@/domain/forecast/altitude';
 import type { Forecast } from '@/domain/forecast/types';
-import type { Point } from '@/domain/geo/mapCamera';
+import type { Point } from '@/domain/geo/geometry';
 import { getTimeAtFraction, hasOverlap, type Interval } from '@/domain/time/interval';
 
 export const SUN_ARC_HEIGHT = 108;

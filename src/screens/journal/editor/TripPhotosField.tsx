@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { RoundButton } from '@/components/controls/RoundButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { AddPhotoButton } from '@/components/photos/AddPhotoButton';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoIntakeStatus } from '@/components/photos/PhotoIntakeStatus';
+import { RemovePhotoButton } from '@/components/photos/RemovePhotoButton';
 import { MAX_TRIP_PHOTO_COUNT } from '@/domain/journal/limits';
 import type { PhotoIntake } from '@/hooks/usePhotoIntake';
-import { spacing } from '@/theme';
 
 import type { TripFormValues } from './tripForm';
 
@@ -27,12 +25,10 @@ export function TripPhotosField({ intake }: { intake: PhotoIntake }): ReactEleme
         <PhotoGrid
           photos={photos}
           renderControl={(photo, index) => (
-            <RoundButton
-              tone="translucent"
-              icon="close"
+            <RemovePhotoButton
               label={t('photos.removeNumbered', { number: index + 1 })}
-              style={styles.removeButton}
-              onPress={() => field.onChange(photos.filter(({ id }) => id !== photo.id))}
+
+              onRemove={() => field.onChange(photos.filter(({ id }) => id !== photo.id))}
             />
           )}
         />
@@ -41,7 +37,3 @@ export function TripPhotosField({ intake }: { intake: PhotoIntake }): ReactEleme
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  removeButton: { alignSelf: 'flex-end', margin: spacing.xxs },
-});
