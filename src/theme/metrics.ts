@@ -11,3 +11,10 @@ export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.55)';
 
 /** Only chart labels and the tab bar cap the system font size. */
 export const MAX_CHART_FONT_SCALE = 1.2;
+
+/** A round view with centered content. */
+export const circleStyle = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radii.round,
+} as const;

@@ -11,7 +11,7 @@ const EDGE_DISTANCE = 18;
 export const AXIS_LABEL_HEIGHT = 17;
 
 /** Centers a label on `x`, or aligns it with the chart's edge when it would cross it. */
-export function getAxisLabelStyle(x: number, chartWidth: number): TextStyle {
+function getAxisLabelStyle(x: number, chartWidth: number): TextStyle {
   if (x < EDGE_DISTANCE) {
     return { left: 0, textAlign: 'left' };
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, type GlyphName, MAX_CHART_FONT_SCALE, radii } from '@/theme';
+import { applyOpacity, circleStyle, colors, type GlyphName, MAX_CHART_FONT_SCALE } from '@/theme';
 
 import { CAPTION_WIDTH } from './pinCaptions';
 import { Touchable } from '../controls/Touchable';
@@ -75,12 +75,6 @@ export function PositionDot({ label }: { label: string }): ReactElement {
   );
 }
 
-const circle = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radii.round,
-} as const;
-
 const styles = StyleSheet.create({
   frame: {
     width: CAPTION_WIDTH,
@@ -88,10 +82,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  halo: { ...circle, width: HALO_SIZE, height: HALO_SIZE },
+  halo: { ...circleStyle, width: HALO_SIZE, height: HALO_SIZE },
   selectedHalo: { backgroundColor: applyOpacity(colors.primary, 0.24) },
   pin: {
-    ...circle,
+    ...circleStyle,
     minWidth: PIN_SIZE,
     height: PIN_SIZE,
     paddingHorizontal: 4,
@@ -102,13 +96,13 @@ const styles = StyleSheet.create({
   selectedPin: { backgroundColor: colors.primary },
   captionArea: { alignSelf: 'stretch', top: -4, height: CAPTION_HEIGHT, pointerEvents: 'none' },
   positionHalo: {
-    ...circle,
+    ...circleStyle,
     padding: 8,
     backgroundColor: applyOpacity(colors.live, 0.2),
     pointerEvents: 'none',
   },
   positionDot: {
-    ...circle,
+    ...circleStyle,
     width: 14,
     height: 14,
     borderWidth: 2,

@@ -13,7 +13,7 @@ export interface MapCamera extends Coordinates {
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
-export const SPOT_ZOOM = 11;
+const SPOT_ZOOM = 11;
 export const WORLD_CAMERA: MapCamera = { lat: 30, lon: -40, zoom: 0.5 };
 
 export const WORLD_SIZE_AT_ZOOM_0 = 512;

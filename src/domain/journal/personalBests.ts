@@ -16,7 +16,7 @@ export interface PersonalBest {
 }
 
 /** Orders catches by time. Equal times fall back to the trip id, then to their stored order. */
-export function isCaughtBefore(first: CatchRecord, second: CatchRecord): boolean {
+function isCaughtBefore(first: CatchRecord, second: CatchRecord): boolean {
   return first.caughtAt === second.caughtAt
     ? first.tripId < second.tripId
     : first.caughtAt < second.caughtAt;

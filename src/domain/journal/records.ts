@@ -18,7 +18,7 @@ import { type Measurement, MEASUREMENT_RANGES } from '../units/measurementRanges
 import { UNIT_SYSTEMS, WEIGHT_FORMATS } from '../units/units';
 
 /** Normalized to `toISOString`'s form, in which string order is time order. */
-export const datetimeSchema = z.iso
+const datetimeSchema = z.iso
   .datetime({ offset: true })
   .transform((text) => new Date(text).toISOString());
 

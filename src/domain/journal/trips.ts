@@ -62,7 +62,7 @@ export function createTrip({ observer, startAtMs, nowMs, ...fields }: NewTripOpt
   };
 }
 
-export function findEntry(journal: Journal, tripId: string): JournalEntry | undefined {
+function findEntry(journal: Journal, tripId: string): JournalEntry | undefined {
   return journal.entries.find((entry) => entry.trip.id === tripId);
 }
 

@@ -6,7 +6,7 @@ import type { Interval } from './interval';
 /** A calendar date without a time zone, as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
 
-export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;

@@ -7,7 +7,7 @@ import type { AppThunk } from '../AppThunk';
 import { saveSettings } from '../journal/journalThunks';
 
 /** Reads the position once and saves it. A failed read keeps the last saved coordinates. */
-export function locateDevice(request: PositionRequest): AppThunk<Promise<PositionResult>> {
+function locateDevice(request: PositionRequest): AppThunk<Promise<PositionResult>> {
   return async (dispatch, getState, { services }) => {
     const requestId = services.ids.createId();
     dispatch(positionRequested({ requestId, nowMs: services.clock.getNowMs() }));

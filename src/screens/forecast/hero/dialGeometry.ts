@@ -1,7 +1,7 @@
 import { toRadians } from '@/domain/geo/coordinates';
 
 export const DIAL_VIEW_SIZE = 176;
-export const DIAL_RADIUS = 80;
+const DIAL_RADIUS = 80;
 export const DIAL_SWEEP_DEGREES = 270;
 export const DIAL_ARC_LENGTH = toRadians(DIAL_SWEEP_DEGREES) * DIAL_RADIUS;
 

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { AppText } from '@/components/text/AppText';
 import { COMPASS_POINTS, WIND_DIRECTIONS, type WindDirection } from '@/domain/journal/choices';
-import { colors, MAX_CHART_FONT_SCALE, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { circleStyle, colors, MAX_CHART_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 
 import type { TripFormValues } from './tripForm';
 
@@ -59,22 +59,16 @@ export function WindCompassField(): ReactElement {
   );
 }
 
-const circle = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radii.round,
-} as const;
-
 const styles = StyleSheet.create({
   compass: {
-    ...circle,
+    ...circleStyle,
     width: COMPASS_SIZE,
     height: COMPASS_SIZE,
     borderWidth: 1,
     borderColor: colors.outlineStrong,
     backgroundColor: colors.surfaceInset,
   },
-  point: { ...circle, position: 'absolute', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  point: { ...circleStyle, position: 'absolute', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   center: { backgroundColor: colors.surfaceRaised },
   selectedPoint: { backgroundColor: colors.primary },
 });
