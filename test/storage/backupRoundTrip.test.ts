@@ -94,6 +94,7 @@ it.each([
   ['pretty-printed', (text) => JSON.stringify(JSON.parse(text), null, 2)],
   ['minified', (text) => JSON.stringify(JSON.parse(text))],
   ['with reordered keys', (text) => JSON.stringify(reverseKeys(JSON.parse(text)))],
+  ['with a space in its datetimes', (text) => text.replace(/(-\d\d)T/g, '$1 ')],
   ['with CRLF', (text) => text.replaceAll('\n', '\r\n')],
   ['with a byte-order mark', (text) => `\uFEFF${text}`],
   ['with escaped slashes', (text) => text.replaceAll('/', '\\/')],

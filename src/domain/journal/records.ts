@@ -18,8 +18,11 @@ import { type Measurement, MEASUREMENT_RANGES } from '../units/measurementRanges
 import { UNIT_SYSTEMS, WEIGHT_FORMATS } from '../units/units';
 
 /** Normalized to `toISOString`'s form, in which string order is time order. */
-const datetimeSchema = z.iso
-  .datetime({ offset: true })
+const datetimeSchema = z
+  .string()
+  // RFC 3339 allows a space between the date and the time.
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text).toISOString());
 
 const idSchema = z.guid();

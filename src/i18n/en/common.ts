@@ -86,6 +86,13 @@ export const common = {
     technique: 'Technique',
     caughtAt: 'Time',
     released: 'Released',
+    photoId: 'Photo',
+    moonPhaseName: 'Moon phase',
+    moonIllumPct: 'Moon illumination',
+    biteScore: 'Bite score',
+    createdAt: 'Creation date',
+    updatedAt: 'Edit date',
+    takenAt: 'Date',
   },
   validation: {
     tooLong: 'Use at most {{count, number}} characters',
