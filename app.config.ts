@@ -51,7 +51,8 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
-    'expo-localization',
+    // The app is in English, and its charts are laid out from the left.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-image-picker',
       {

@@ -85,6 +85,6 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignSelf: 'stretch', marginBottom: 8 },
+  picker: { alignSelf: 'stretch', marginHorizontal: 16, marginBottom: 8 },
   wheel: { alignItems: 'center' },
 });

@@ -6,13 +6,13 @@ import { type FakeDisk, readFile, runDiskStep } from './disk';
 
 export interface FakeFileStore extends FileStore {
   rootUri: string;
-  listPaths(): string[];
+  listPaths(prefix?: string): string[];
 }
 
 export function createFakeFileStore(disk: FakeDisk, rootUri: string): FakeFileStore {
-  const listPaths = (): string[] =>
+  const listPaths = (prefix = ''): string[] =>
     [...disk.files.keys()]
-      .filter((uri) => uri.startsWith(rootUri))
+      .filter((uri) => uri.startsWith(rootUri + prefix))
       .map((uri) => uri.slice(rootUri.length));
   const writeFile = (path: string, bytes: Uint8Array): void =>
     runDiskStep(disk, () => disk.files.set(rootUri + path, bytes));
@@ -53,9 +53,7 @@ export function createFakeFileStore(disk: FakeDisk, rootUri: string): FakeFileSt
     },
     deleteFile,
     deleteDirectory(directory) {
-      listPaths()
-        .filter((path) => path.startsWith(`${directory}/`))
-        .forEach(deleteFile);
+      listPaths(`${directory}/`).forEach(deleteFile);
     },
   };
 }

@@ -54,9 +54,10 @@ export function usePhotoIntake({
     if (getFreeSlotCount() < 1) {
       return;
     }
-    await session.persistDraft();
     try {
-      const result = await services.photoPicker.pickPhotos(source, getFreeSlotCount());
+      const result = await session.runPicker(() =>
+        services.photoPicker.pickPhotos(source, getFreeSlotCount()),
+      );
       if (result.status === 'denied') {
         setProblem({ kind: 'denied', source });
       } else {
@@ -67,16 +68,20 @@ export function usePhotoIntake({
     }
   }
 
+  // Android does not always keep the result for an app that it killed.
   const collectPendingPhotos = useEffectEvent(() =>
     services.photoPicker
       .collectPendingUris()
-      .then(storePhotos, () => setProblem({ kind: 'failed', count: 1 })),
+      .catch(() => [])
+      .then((uris) =>
+        uris.length > 0 ? storePhotos(uris) : setProblem({ kind: 'failed', count: 1 }),
+      ),
   );
   useEffect(() => {
-    if (session.isRestored) {
+    if (session.restoredDraft?.isPickingPhoto) {
       void collectPendingPhotos();
     }
-  }, [session.isRestored]);
+  }, [session.restoredDraft]);
 
   return { progress, problem, addPhotos };
 }

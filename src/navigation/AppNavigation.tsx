@@ -39,9 +39,11 @@ const MODAL_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
+const EDITOR_ROUTE_NAMES = { trip: 'TripEditor', catch: 'CatchEditor', spot: 'SpotEditor' };
+
 function createDraftState(draft: EditorDraft): InitialState {
   const { editor, ...recordIds } = draft.target;
-  const name = editor === 'trip' ? 'TripEditor' : 'CatchEditor';
+  const name = EDITOR_ROUTE_NAMES[editor];
   return { routes: [{ name: 'Home' }, { name, params: { ...recordIds, draft } }] };
 }
 

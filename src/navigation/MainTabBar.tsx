@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { AppText } from '@/components/text/AppText';
@@ -10,6 +10,9 @@ import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { colors, type GlyphName, spacing } from '@/theme';
 
 import type { TabParams } from './routes';
+
+// iOS has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { name: keyof TabParams; icon: GlyphName }[] = [
   { name: 'Forecast', icon: 'weather-sunset' },
@@ -46,7 +49,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isActive}
             style={styles.tab}

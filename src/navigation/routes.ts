@@ -41,7 +41,11 @@ export type RootParams = {
   TripEditor: { tripId?: string; spotId?: string; draft?: EditorDraft };
   /** Without `tripId`, the catch joins the trip in progress or starts one. */
   CatchEditor: { tripId?: string; catchId?: string; templateCatchId?: string; draft?: EditorDraft };
-  SpotEditor: { spotId?: string; initialValues?: Coordinates & { name?: string } };
+  SpotEditor: {
+    spotId?: string;
+    initialValues?: Coordinates & { name?: string };
+    draft?: EditorDraft;
+  };
   SpeciesRename: { speciesKey: string };
   LocationPicker: undefined;
   PhotoViewer: { tripId: string; photoId: string };

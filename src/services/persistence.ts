@@ -34,6 +34,8 @@ export interface PickedDocument {
   uri: string;
   /** 0 when the provider does not report a size. */
   byteLength: number;
+  /** True when `uri` is the picker's own copy, which the app may move. */
+  isTemporaryCopy?: boolean;
 }
 
 export interface DocumentPicker {

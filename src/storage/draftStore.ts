@@ -5,7 +5,8 @@ import type { KeyValueStore } from '@/services/persistence';
 const DRAFT_KEY = 'moonwake:v1:draft';
 
 const editorTargetSchema = z.object({
-  editor: z.enum(['trip', 'catch']),
+  editor: z.enum(['trip', 'catch', 'spot']),
+  spotId: z.string().optional(),
   tripId: z.string().optional(),
   catchId: z.string().optional(),
 });
@@ -16,6 +17,7 @@ const draftSchema = z.object({
   values: z.unknown(),
   /** Every photo file that the editor created, including photos since removed from the form. */
   createdPhotoPaths: z.array(z.string()),
+  isPickingPhoto: z.boolean(),
 });
 
 export type EditorTarget = z.infer<typeof editorTargetSchema>;
@@ -23,9 +25,17 @@ export type EditorTarget = z.infer<typeof editorTargetSchema>;
 /** An open editor's state, stored so that it survives the system killing the app. */
 export type EditorDraft = z.infer<typeof draftSchema>;
 
-export async function readDraft(store: KeyValueStore): Promise<EditorDraft | null> {
+/**
+ * Reads and removes the draft. Its editor stores it again once it has rendered, so a draft that
+ * crashes the editor does not do so at every launch.
+ */
+export async function takeDraft(store: KeyValueStore): Promise<EditorDraft | null> {
   const [text] = await store.readValues([DRAFT_KEY]);
-  return text ? draftSchema.parse(JSON.parse(text)) : null;
+  if (!text) {
+    return null;
+  }
+  await Promise.allSettled([removeDraft(store)]);
+  return draftSchema.parse(JSON.parse(text));
 }
 
 export function writeDraft(store: KeyValueStore, draft: EditorDraft): Promise<void> {

@@ -2,6 +2,7 @@ import { compareByReference, countRecords, type Journal } from '@/domain/journal
 import { COLLECTIONS, MAX_RECORD_COUNTS } from '@/domain/journal/limits';
 import type { Services } from '@/services/Services';
 
+import { hasJournalMarker, writeJournalMarker } from './journalMarker';
 import { deletePhotoFiles, listPhotoPaths } from './photoFiles';
 import { createEmptySnapshot, readSnapshot, type Snapshot, writeSnapshot } from './snapshot';
 import { StorageError } from './StorageError';
@@ -48,6 +49,7 @@ export function createJournalRepository(
   async function commitJournal(previous: Snapshot, journal: Journal): Promise<Journal> {
     assertWithinLimits(journal);
     snapshot = await writeSnapshot(keyValueStore, previous, journal);
+    writeJournalMarker(documentFiles);
     deletePhotoFiles(documentFiles, listRemovedPhotoPaths(previous.journal, journal));
     return journal;
   }
@@ -55,7 +57,7 @@ export function createJournalRepository(
   return {
     loadJournal: () =>
       enqueueOperation(async () => {
-        snapshot = await readSnapshot(keyValueStore, emptyJournal);
+        snapshot = await readSnapshot(keyValueStore, emptyJournal, hasJournalMarker(documentFiles));
         return snapshot.journal;
       }),
     commitUpdate: (update) =>

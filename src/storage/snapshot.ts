@@ -38,9 +38,13 @@ function requireValue(value: string | null | undefined, description: string): st
 }
 
 /** Throws if anything that the manifest names cannot be read. */
-export async function readSnapshot(store: KeyValueStore, emptyJournal: Journal): Promise<Snapshot> {
+export async function readSnapshot(
+  store: KeyValueStore,
+  emptyJournal: Journal,
+  hasEarlierCommit: boolean,
+): Promise<Snapshot> {
   const [manifestText] = await store.readValues([MANIFEST_KEY]);
-  if (manifestText === null && !(await store.listKeys()).some(isDataKey)) {
+  if (manifestText === null && !hasEarlierCommit && !(await store.listKeys()).some(isDataKey)) {
     return createEmptySnapshot(emptyJournal);
   }
   const manifest = parseManifest(requireValue(manifestText, MANIFEST_KEY));

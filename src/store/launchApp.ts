@@ -3,7 +3,7 @@ import {
   EXPORT_DIRECTORY,
   IMPORT_DIRECTORY,
 } from '@/storage/backup/backupTask';
-import { type EditorDraft, readDraft } from '@/storage/draftStore';
+import { type EditorDraft, takeDraft } from '@/storage/draftStore';
 
 import type { AppThunk } from './AppThunk';
 import { selectLoadFailure } from './journal/journalSelectors';
@@ -26,6 +26,6 @@ export function launchApp(): AppThunk<Promise<LaunchResult>> {
     }
     void dispatch(refreshPosition());
     // An unreadable draft must not keep the journal from opening.
-    return { draft: await readDraft(services.keyValueStore).catch(() => null) };
+    return { draft: await takeDraft(services.keyValueStore).catch(() => null) };
   };
 }

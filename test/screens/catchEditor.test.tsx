@@ -82,7 +82,7 @@ describe('from Forecast', () => {
 
     const [{ catches, photos }] = await readEntries();
     expect(photos).toMatchObject([
-      { id: catches[0].photoId, localUri: services.documentFiles.listPaths()[0] },
+      { id: catches[0].photoId, localUri: services.documentFiles.listPaths('photos')[0] },
     ]);
   });
 

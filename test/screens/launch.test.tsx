@@ -119,7 +119,7 @@ it('offers a way back after a rendering error', async () => {
   await launchApp({ ...(await createInstallation()), TileMap: BrokenMap });
   await openTab('Spots');
 
-  await pressButton('Back to the forecast');
+  await pressButton('Restart Moonwake');
 
   expect(screen.getByText('Why 59?')).toBeOnTheScreen();
   consoleError.mockRestore();
@@ -146,6 +146,16 @@ describe('recovery', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Why 59?')).toBeOnTheScreen();
+  });
+
+  it('starts a new journal after a failed retry and a confirmation', async () => {
+    await launchWithManifest('{');
+    await pressButton('Try again');
+
+    await pressButton('Start a new journal');
+    await pressButton('Erase and start over');
+
+    expect(screen.getByRole('button', { name: 'Use my location' })).toBeOnTheScreen();
   });
 
   it('replaces unreadable data with a backup', async () => {

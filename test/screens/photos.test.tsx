@@ -34,7 +34,7 @@ it('stores a photo at 2048 px under a relative path', async () => {
   await pickPhotos([createImage()]);
 
   expect(await saveAndReadPhotos()).toMatchObject([
-    { width: 2048, height: 1536, localUri: services.documentFiles.listPaths()[0] },
+    { width: 2048, height: 1536, localUri: services.documentFiles.listPaths('photos')[0] },
   ]);
 });
 
@@ -59,7 +59,7 @@ it('deletes the file of a photo removed before saving', async () => {
 
   const [photo] = await saveAndReadPhotos();
 
-  expect(services.documentFiles.listPaths()).toEqual([photo.localUri]);
+  expect(services.documentFiles.listPaths('photos')).toEqual([photo.localUri]);
 });
 
 it('deletes the files of a discarded draft', async () => {
@@ -68,7 +68,7 @@ it('deletes the files of a discarded draft', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  expect(services.documentFiles.listPaths()).toEqual([]);
+  expect(services.documentFiles.listPaths('photos')).toEqual([]);
 });
 
 it('opens the system settings after a denial', async () => {
@@ -89,14 +89,24 @@ it('opens a gallery photo in the viewer', async () => {
   expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });
 
+async function relaunchFromCamera(pendingUris) {
+  services.photoPicker.pickPhotos = () => new Promise(() => {});
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  services.photoPicker.pendingUris = pendingUris;
+  await relaunchApp(services);
+}
+
+it('reports a photo that the system lost when it killed the app', async () => {
+  await relaunchFromCamera([]);
+
+  expect(screen.getByText(/^One photo couldn’t be added/)).toBeOnTheScreen();
+});
+
 describe('when the system kills the app while the camera is open', () => {
   beforeEach(async () => {
     await fillField('Notes', 'Typed before the camera opened');
-    services.photoPicker.pickPhotos = () => new Promise(() => {});
-    await pressButton('Add photo');
-    await pressButton('Take a photo');
-    services.photoPicker.pendingUris = [createImage()];
-    await relaunchApp(services);
+    await relaunchFromCamera([createImage()]);
   });
 
   it('restores the typed text', () => {

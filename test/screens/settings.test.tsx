@@ -84,9 +84,7 @@ it('removes the staged photos when the import is declined', async () => {
 
   await pressButton('Cancel');
 
-  expect(
-    services.cacheFiles.listPaths().filter((path) => path.startsWith('backup-import')),
-  ).toEqual([]);
+  expect(services.cacheFiles.listPaths('backup-import')).toEqual([]);
 });
 
 it.each([

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import { chooseOption, fillField, launchWithJournal, openTab, pressButton } from '../support/app';
+import {
+  advanceTime,
+  chooseOption,
+  fillField,
+  launchWithJournal,
+  openTab,
+  pressButton,
+  relaunchApp,
+} from '../support/app';
 import { buildEntry, buildSpot } from '../support/builders';
 import { readJournal } from '../support/installation';
 
@@ -52,6 +60,17 @@ it.each([
   await pressButton('Save spot');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('restores a half-typed spot after the app is killed', async () => {
+  const services = await openSpots();
+  await pressButton('Add spot');
+  await fillField('Name', 'The Narr');
+  await advanceTime(1000);
+
+  await relaunchApp(services);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('The Narr');
 });
 
 it('mounts only a few markers for 2,000 spots', async () => {

@@ -61,6 +61,8 @@ async function renderRoot() {
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  Paths.document.delete();
+  Paths.document.create();
   jest.useFakeTimers({ now: Date.parse('2027-09-13T10:00Z') });
   setWindowSize(PHONE);
   await renderRoot();

@@ -158,7 +158,7 @@ it('refuses a value over 32 MB without reading all of it', async () => {
 it('ignores a ../ photo path and writes under a new name', async () => {
   await importContent(services, editBackup('photos[0].localUri', '../../escape.jpg'));
 
-  expect(services.documentFiles.listPaths()).toEqual(
+  expect(services.documentFiles.listPaths('photos')).toEqual(
     times(2, () => expect.stringMatching(/^photos\/[\da-f-]{36}\.jpg$/)),
   );
 });

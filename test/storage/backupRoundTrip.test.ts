@@ -135,7 +135,7 @@ it("removes the replaced journal's photo files", async () => {
 
   await importContent(target, await exportText(await createInstallation()));
 
-  expect(target.documentFiles.listPaths()).toEqual([]);
+  expect(target.documentFiles.listPaths('photos')).toEqual([]);
 });
 
 it.each(FAILURE_MODES)(
@@ -153,7 +153,7 @@ it.each(FAILURE_MODES)(
 describe('export', () => {
   async function createSourceWithMissingPhoto() {
     const source = await createSource();
-    source.documentFiles.deleteFile(source.documentFiles.listPaths()[1]);
+    source.documentFiles.deleteFile(source.documentFiles.listPaths('photos')[1]);
     return source;
   }
 

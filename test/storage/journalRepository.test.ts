@@ -91,7 +91,7 @@ it('deletes only the photo files of a deleted trip', async () => {
 
   await commitUpdate(services, (journal) => removeTrip(journal, deletedEntry.trip.id));
 
-  expect(services.documentFiles.listPaths()).toEqual(
+  expect(services.documentFiles.listPaths('photos')).toEqual(
     keptEntry.photos.map((photo) => photo.localUri),
   );
 });
@@ -143,6 +143,7 @@ it.each([
 describe.each([
   ['a truncated manifest', ({ disk }) => disk.values.set(MANIFEST_KEY, '{"version":')],
   ['a missing manifest', ({ disk }) => disk.values.delete(MANIFEST_KEY)],
+  ['a database that the system reset', ({ disk }) => disk.values.clear()],
   ['a missing shard', (services) => services.disk.values.delete(findShardKey(services))],
   [
     'a malformed shard',

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import moment from 'moment-timezone';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -70,7 +70,7 @@ async function pressElement(role, name) {
 export const pressButton = (name) => pressElement('button', name);
 export const chooseOption = (name) => pressElement('radio', name);
 export const toggleCheckbox = (name) => pressElement('checkbox', name);
-export const openTab = (name) => pressElement('tab', name);
+export const openTab = (name) => pressElement(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

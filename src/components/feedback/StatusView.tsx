@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { applyOpacity, colors, type GlyphName, radii, spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ export function StatusView({
   illustration,
   children,
 }: StatusViewProps): ReactElement {
+  useAnnouncement(title);
   const paddingBottom = useBottomInset() + spacing.xxl;
   const tint = {
     backgroundColor: applyOpacity(iconColor, 0.1),
@@ -44,7 +46,7 @@ export function StatusView({
         illustration
       )}
       <Column gap="sm" style={styles.block}>
-        <AppText variant="heading" role="heading" aria-live="polite" isCentered>
+        <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>
         <AppText color={colors.foregroundSecondary} isCentered>

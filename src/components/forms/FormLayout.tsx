@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -26,6 +27,8 @@ export function FormLayout({ title, footer, children }: FormLayoutProps): ReactE
   const { invalidFields, scrollerRef, contentRef } = useErrorScrolling(submitCount);
   const [footerSize, handleFooterLayout] = useMeasuredSize();
   const bottomInset = useBottomInset();
+  // Above a landscape keyboard there is room for the field alone.
+  const { isShort } = useLayoutClass();
 
   return (
     <Page>
@@ -34,14 +37,14 @@ export function FormLayout({ title, footer, children }: FormLayoutProps): ReactE
       </View>
       <KeyboardAwareScrollView
         ref={scrollerRef}
-        bottomOffset={(footerSize?.height ?? 0) + FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={isShort ? spacing.lg : (footerSize?.height ?? 0) + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={[styles.column, styles.fields]}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <KeyboardStickyView enabled={!isShort} offset={{ opened: bottomInset }}>
         <ActionBar onLayout={handleFooterLayout}>{footer}</ActionBar>
       </KeyboardStickyView>
     </Page>

@@ -63,5 +63,6 @@ export function DateTimeDialog({
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center' },
+  // The iOS calendar is 320 pt wide, and on a small phone needs the dialog's padding too.
+  picker: { alignItems: 'center', marginHorizontal: -16 },
 });

@@ -46,7 +46,8 @@ function Maria({ litPath }: { litPath: string }): ReactElement {
           <Stop offset={1} stopColor={colors.moonCrater} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <G clipPath={`url(#${id}clip)`}>
+      {/* With the default clipRule, Android caches the first clip path. */}
+      <G clipRule="nonzero" clipPath={`url(#${id}clip)`}>
         {MARIA.map((mare) => (
           <Ellipse key={mare.cx} {...mare} fill={`url(#${id})`} />
         ))}

@@ -124,7 +124,7 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     message: 'Your saved trips and catches are safe.',
-    restart: 'Back to the forecast',
+    restart: 'Restart Moonwake',
   },
   firstLaunch: {
     tagline: 'Know when they bite.\nRemember what you caught.',
@@ -136,12 +136,19 @@ export const common = {
   recovery: {
     unreadable: {
       title: 'Couldn’t open your journal',
-      message: 'Nothing has been changed or deleted. Try again, or import a backup to replace it.',
+      message:
+        'Moonwake hasn’t changed or deleted anything. Try again, or import a backup to replace it.',
     },
     newerVersion: {
       title: 'Update Moonwake',
       message:
         'Your journal was saved by a newer version of the app. Update to open it. Nothing has been changed.',
+    },
+    startOver: {
+      button: 'Start a new journal',
+      title: 'Give up on this journal?',
+      message: 'The journal that couldn’t be opened will be erased. This can’t be undone.',
+      confirm: 'Erase and start over',
     },
     retryFailed: 'It still couldn’t be opened.',
   },

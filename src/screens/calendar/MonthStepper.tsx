@@ -7,6 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import type { CalendarMonth } from '@/domain/time/calendarMonth';
 import { getYear } from '@/domain/time/localDate';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { formatDate } from '@/i18n/formatDate';
 import { colors, spacing } from '@/theme';
@@ -21,9 +22,10 @@ export function MonthStepper({
   const { t } = useTranslation();
   const { isCompact, hasLargeText } = useLayoutClass();
   const variant = isCompact || hasLargeText ? 'heading' : 'title';
+  useAnnouncement(formatDate(month, 'monthAndYear'));
   return (
     <Row style={styles.row}>
-      <AppText variant={variant} role="heading" aria-live="polite" style={styles.title}>
+      <AppText variant={variant} role="heading" style={styles.title}>
         {formatDate(month, 'monthName')}
         <AppText variant={variant} color={colors.foregroundTertiary} style={styles.year}>
           {` ${getYear(month)}`}

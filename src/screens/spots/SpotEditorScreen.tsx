@@ -5,15 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CoordinateFields, createCoordinateTexts } from '@/components/forms/CoordinateFields';
 import { Editor } from '@/components/forms/Editor';
-import {
-  coordinateFieldsSchema,
-  createRequiredNameSchema,
-  notesSchema,
-} from '@/components/forms/fieldSchemas';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { WaterTypeField } from '@/components/forms/WaterTypeField';
-import { spotSchema } from '@/domain/journal/records';
+import { useEditorDraft } from '@/hooks/useEditorDraft';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { createSpotAction, type ScreenProps } from '@/navigation/routes';
@@ -22,6 +17,7 @@ import { saveSpot } from '@/store/spots/spotThunks';
 import { selectLatestWaterType } from '@/store/trips/tripSelectors';
 
 import { CurrentPositionButton } from './CurrentPositionButton';
+import { spotFormSchema, spotValuesSchema } from './spotForm';
 
 export function SpotEditorScreen({
   route: { params },
@@ -34,15 +30,10 @@ export function SpotEditorScreen({
   const spot = useAppSelector((state) => selectSpot(state, params.spotId));
   const latestWaterType = useAppSelector(selectLatestWaterType);
 
-  const schema = coordinateFieldsSchema.extend({
-    name: createRequiredNameSchema(t('validation.spotNameRequired')),
-    waterType: spotSchema.shape.waterType,
-    isFavorite: spotSchema.shape.isFavorite,
-    notes: notesSchema,
-  });
   const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: {
+    resolver: zodResolver(spotFormSchema),
+    defaultValues: spotValuesSchema.safeParse(params.draft?.values).data ?? {
+      id,
       // A saved spot's coordinates are not rounded, so saving them untouched changes nothing.
       ...(spot
         ? { lat: String(spot.lat), lon: String(spot.lon) }
@@ -54,13 +45,17 @@ export function SpotEditorScreen({
     },
   });
 
+  const session = useEditorDraft({ editor: 'spot', spotId: params.spotId }, form, params.draft);
+
   return (
     <Editor
       form={form}
       title={spot ? t('spots.edit') : t('spots.new')}
       saveLabel={t('spots.save')}
-      onSave={(fields) => dispatch(saveSpot({ id, ...fields }))}
-      onSaved={spot ? undefined : () => navigation.dispatch(createSpotAction(id))}
+      confirmExit={session.restoredDraft ? 'always' : 'whenChanged'}
+      onExit={session.closeSession}
+      onSave={(fields) => dispatch(saveSpot(fields))}
+      onSaved={spot ? undefined : () => navigation.dispatch(createSpotAction(form.getValues('id')))}
     >
       <TextField<{ name: string }>
         name="name"

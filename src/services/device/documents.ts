@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker, Sharing } from '../persistence';
 
@@ -12,7 +13,9 @@ export const deviceDocumentPicker: DocumentPicker = {
       copyToCacheDirectory: false,
     });
     const asset = assets?.[0];
-    return asset ? { uri: asset.uri, byteLength: asset.size ?? 0 } : null;
+    return asset
+      ? { uri: asset.uri, byteLength: asset.size ?? 0, isTemporaryCopy: Platform.OS === 'ios' }
+      : null;
   },
 };
 

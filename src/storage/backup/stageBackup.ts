@@ -70,7 +70,11 @@ export async function stageBackup(
   cacheFiles.deleteDirectory(IMPORT_DIRECTORY);
   assertFreeSpace(cacheFiles, document.byteLength * REQUIRED_SPACE_FACTOR);
   try {
-    await cacheFiles.copyFrom(document.uri, SOURCE_COPY_PATH);
+    if (document.isTemporaryCopy) {
+      await cacheFiles.moveFrom(document.uri, SOURCE_COPY_PATH);
+    } else {
+      await cacheFiles.copyFrom(document.uri, SOURCE_COPY_PATH);
+    }
     const journal = await readSourceCopy(services, task);
     cacheFiles.deleteFile(SOURCE_COPY_PATH);
     return journal;

@@ -1,4 +1,4 @@
-import { mergeSettings } from '@/domain/journal/journal';
+import { createEmptyJournal, mergeSettings } from '@/domain/journal/journal';
 import type { Settings } from '@/domain/journal/records';
 import type { JournalUpdate } from '@/storage/journalRepository';
 import { hasStorageProblem } from '@/storage/StorageError';
@@ -15,6 +15,12 @@ export function loadJournal(): AppThunk {
       const isNewerVersion = hasStorageProblem(error, 'newerVersion');
       dispatch(journalLoadFailed(isNewerVersion ? 'newerVersion' : 'unreadable'));
     }
+  };
+}
+
+export function startNewJournal(): AppThunk {
+  return async (dispatch, _getState, { repository, services }) => {
+    dispatch(journalOpened(await repository.replaceJournal(createEmptyJournal(services.locale))));
   };
 }
 

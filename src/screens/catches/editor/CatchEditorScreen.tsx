@@ -38,7 +38,7 @@ export function CatchEditorScreen({ route: { params } }: ScreenProps<'CatchEdito
     resolver: zodResolver(createCatchFormSchema(settings)),
     defaultValues: useInitialCatchValues(params),
   });
-  const session = useEditorDraft({ editor: 'catch', tripId, catchId }, form.getValues, draft);
+  const session = useEditorDraft({ editor: 'catch', tripId, catchId }, form, draft);
   const photoIntake = usePhotoIntake({
     session,
     getFreeSlotCount: () => (form.getValues('photo') ? 0 : 1),
@@ -74,7 +74,7 @@ export function CatchEditorScreen({ route: { params } }: ScreenProps<'CatchEdito
       title={catchId ? t('catches.edit') : t('catches.add')}
       saveLabel={t('catches.save')}
       canSave={photoIntake.progress === null}
-      confirmExit={session.isRestored ? 'always' : 'whenChanged'}
+      confirmExit={session.restoredDraft ? 'always' : 'whenChanged'}
       onSave={saveOutput}
       onExit={session.closeSession}
     >

@@ -49,7 +49,8 @@ export function SunArc({ forecast, width }: { forecast: Forecast; width: number 
         </Defs>
         <Line x2={width} y1={SUN_HORIZON_Y} y2={SUN_HORIZON_Y} stroke={colors.outlineStrong} />
         <Path d={curvePath} fill="none" stroke={colors.foregroundTertiary} strokeDasharray="2 5" />
-        <G clipPath={`url(#${id}elapsed)`}>
+        {/* With the default clipRule, Android caches the first clip path. */}
+        <G clipRule="nonzero" clipPath={`url(#${id}elapsed)`}>
           <Path
             d={`${curvePath} V ${SUN_ARC_HEIGHT} H ${SUN_HALO_RADIUS} Z`}
             fill={`url(#${id})`}

@@ -53,11 +53,7 @@ export function TripEditorScreen({
       tripValuesSchema.safeParse(params.draft?.values).data ??
       createTripFormValues(entry.trip, listTripPhotos(entry), settings),
   });
-  const session = useEditorDraft(
-    { editor: 'trip', tripId: params.tripId },
-    form.getValues,
-    params.draft,
-  );
+  const session = useEditorDraft({ editor: 'trip', tripId: params.tripId }, form, params.draft);
   const photoIntake = usePhotoIntake({
     session,
     getFreeSlotCount: () => MAX_TRIP_PHOTO_COUNT - form.getValues('photos').length,
@@ -77,7 +73,7 @@ export function TripEditorScreen({
       title={params.tripId ? t('trip.edit') : t('trip.new')}
       saveLabel={t('trip.save')}
       canSave={photoIntake.progress === null}
-      confirmExit={session.isRestored ? 'always' : 'whenChanged'}
+      confirmExit={session.restoredDraft ? 'always' : 'whenChanged'}
       onSave={(output) =>
         dispatch(saveTrip(buildTripSubmission(context, output, clock.getNowMs())))
       }
