@@ -82,10 +82,14 @@ export function createJournalAction(...routes: StackRoute<JournalParams>[]): Nav
   return createTabAction('Journal', [{ name: 'JournalHome' }, ...routes]);
 }
 
-/** Closes any editor and shows a spot above the Spots map. */
-export function createSpotAction(spotId: string): NavigationAction {
+/** Closes any editor and shows a spot, then `routes`, above the Spots map. */
+export function createSpotAction(
+  spotId: string,
+  ...routes: StackRoute<SpotsParams>[]
+): NavigationAction {
   return createTabAction('Spots', [
     { name: 'SpotsHome' },
     { name: 'SpotDetail', params: { spotId } },
+    ...routes,
   ]);
 }

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { ANIMATION_DURATION_MS } from './tours';
 
 test.beforeEach(async ({ app }) => {
   await app.openApp();
@@ -26,4 +27,14 @@ test('dragging the grid moves its pins', async ({ app, page }) => {
   await page.mouse.move(160, 420, { steps: 4 });
 
   await expect.poll(async () => (await pin.boundingBox()).x).toBeGreaterThan(x + 50);
+});
+
+test('the sheet keeps its height after a visit to a spot', async ({ app, page }) => {
+  await app.pressButton(/^Malletts Bay, Lake/);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+
+  await app.pressButton('Back');
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+
+  await expect(app.getByRole('button', /^Winooski Mouth, River/)).toBeInViewport();
 });

@@ -95,6 +95,18 @@ describe('from Forecast', () => {
   });
 });
 
+it('puts a time after midnight on the second day of an overnight trip', async () => {
+  services = await launchWithJournal({
+    entries: [buildEntry({ startAt: '2027-09-11T01:00:00.000Z' })],
+  });
+  await openOnlyTrip();
+  await pressButton('Add catch');
+
+  await pickValue('Time', '01:15');
+
+  expect(screen.getByRole('button', { name: 'Day, Sat, Sep 11' })).toBeOnTheScreen();
+});
+
 describe('on a trip with a 2.0 kg bass', () => {
   async function openTrip(settings = METRIC) {
     const entry = buildEntry({ catches: [{ weightKg: 2, technique: 'Jig', depthM: 3 }] });

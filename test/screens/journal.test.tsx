@@ -37,6 +37,21 @@ it('clears a search without matches in one tap', async () => {
   expect(screen.getByText('Sat, May 1 · Lake')).toBeOnTheScreen();
 });
 
+it('forgets the search when the last trip is deleted', async () => {
+  await launchWithJournal({ entries: [buildEntry({ notes: 'Windy' })] });
+  await openTab('Journal');
+  await fillField('Search notes, spots, species', 'windy');
+  await pressButton(/Bite score/);
+  await pressButton('Delete trip');
+  await pressButton('Delete');
+
+  await pressButton('Add trip');
+  await pressButton('Save trip');
+  await pressButton('Back');
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 it('counts the catches and photos that a deletion takes along', async () => {
   await launchWithJournal({ entries: [buildEntryWithPhotos()] });
   await openOnlyTrip();

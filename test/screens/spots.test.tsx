@@ -73,6 +73,17 @@ it('restores a half-typed spot after the app is killed', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('The Narr');
 });
 
+it('returns to the spot from a trip added there', async () => {
+  await openSpots({ spots: [buildSpot()] });
+  await pressButton(/^Mill Pond, Pond/);
+  await pressButton('Add trip');
+  await pressButton('Save trip');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Trips here')).toBeOnTheScreen();
+});
+
 it('mounts only a few markers for 2,000 spots', async () => {
   await openSpots({
     spots: times(2000, (index) =>

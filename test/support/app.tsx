@@ -18,11 +18,8 @@ export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Runs pending promises and timers, and gives each new view the layout event that Jest omits. */
-export async function flushUpdates() {
-  // Effects run only when an `act` ends, so the timers that they start need a second one.
-  await advanceTime(0);
-  await advanceTime(50);
+/** Gives each new view the layout event that Jest omits. */
+async function layOutNewViews() {
   const newViews = screen.UNSAFE_root.findAll(
     (view) => view.type === 'View' && view.props.onLayout && !laidOutViews.has(view),
   );
@@ -32,6 +29,17 @@ export async function flushUpdates() {
       view.props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT } });
     }
   });
+  if (newViews.length > 0) {
+    await layOutNewViews();
+  }
+}
+
+/** Runs pending promises and timers, then lays out what they rendered. */
+export async function flushUpdates() {
+  // Effects run only when an `act` ends, so the timers that they start need a second one.
+  await advanceTime(0);
+  await advanceTime(50);
+  await layOutNewViews();
 }
 
 export async function runAction(action) {

@@ -12,6 +12,7 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 import { Glyph } from '../text/Glyph';
 
+const TITLE_BAR_CLEARANCE = 56;
 const TOAST_DURATIONS_MS = { success: 2500, error: 7000 };
 
 function Toast({ message }: { message: ToastMessage }): ReactElement {
@@ -22,7 +23,7 @@ function Toast({ message }: { message: ToastMessage }): ReactElement {
   useTimeout(() => dispatch(toastDismissed()), TOAST_DURATIONS_MS[message.tone], message);
 
   return (
-    <TopBanner borderColor={color}>
+    <TopBanner borderColor={color} marginTop={TITLE_BAR_CLEARANCE}>
       <Touchable style={styles.toast} onPress={() => dispatch(toastDismissed())}>
         <Glyph name={isError ? 'alert-circle' : 'check-circle'} color={color} />
         <AppText>{message.text}</AppText>

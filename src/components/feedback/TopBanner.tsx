@@ -7,11 +7,13 @@ import { colors, FLOATING_SHADOW, radii, spacing } from '@/theme';
 
 const HIDDEN_OFFSET = -200;
 
+interface TopBannerProps extends PropsWithChildren {
+  borderColor: string;
+  marginTop?: number;
+}
+
 /** Springs in from the top edge, above every screen. */
-export function TopBanner({
-  borderColor,
-  children,
-}: PropsWithChildren<{ borderColor: string }>): ReactElement {
+export function TopBanner({ borderColor, marginTop, children }: TopBannerProps): ReactElement {
   const offset = useSharedValue(HIDDEN_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => {
@@ -20,7 +22,7 @@ export function TopBanner({
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.area}>
-      <Animated.View style={[styles.banner, { borderColor }, animatedStyle]}>
+      <Animated.View style={[styles.banner, { borderColor, marginTop }, animatedStyle]}>
         {children}
       </Animated.View>
     </SafeAreaView>

@@ -1,6 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Activity, type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { Freeze } from 'react-freeze';
 import { View } from 'react-native';
+
+import { useHasLayout } from '@/hooks/useHasLayout';
 
 // With FlashList's default, a new first row would be inserted above the viewport.
 const TOP_ANCHORED = { disabled: true };
@@ -12,13 +15,13 @@ const TOP_ANCHORED = { disabled: true };
 export function RecyclingList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
-  const [hasLayout, setHasLayout] = useState(false);
+  const [hasLayout, handleLayout] = useHasLayout();
   return (
     <>
-      <View onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)} />
-      <Activity mode={hasLayout ? 'visible' : 'hidden'}>
+      <View onLayout={handleLayout} />
+      <Freeze freeze={!hasLayout}>
         <FlashList maintainVisibleContentPosition={TOP_ANCHORED} {...props} />
-      </Activity>
+      </Freeze>
     </>
   );
 }

@@ -34,6 +34,8 @@ export function LocationSwitcher({ tone }: { tone: ControlTone }): ReactElement 
   const isManualLocation = useAppSelector(selectIsManualLocation);
   const isReadingPosition = useAppSelector(selectIsReadingPosition);
 
+  const isTitledByCoordinates = activeSpot === null && isManualLocation;
+
   const leadingOptions: SheetOption[] = [
     {
       key: 'current',
@@ -56,7 +58,7 @@ export function LocationSwitcher({ tone }: { tone: ControlTone }): ReactElement 
       <PillButton
         isSmall
         tone={tone}
-        icon={isCompact ? undefined : 'map-marker'}
+        icon={isCompact || isTitledByCoordinates ? undefined : 'map-marker'}
         trailingIcon="chevron-down"
         label={isReadingPosition && activeSpot === null ? t('location.locating') : locationName}
         aria-label={joinPhrases([t('location.switcherTitle'), locationName])}

@@ -75,6 +75,15 @@ export function isWithinTrip(trip: Trip, timeMs: number): boolean {
   return startAtMs <= timeMs && timeMs <= endAtMs;
 }
 
+/** Moves a time of day to the adjacent date when only that date puts it inside the trip. */
+export function alignTimeWithTrip(trip: Trip, timeMs: number): number {
+  if (trip.endAt === null) {
+    return timeMs;
+  }
+  const candidates = [0, 1, -1].map((dayCount) => shiftByDays(timeMs, dayCount, trip.timeZone));
+  return candidates.find((candidateMs) => isWithinTrip(trip, candidateMs)) ?? timeMs;
+}
+
 /** Returns false only when the whole trip and `caughtAtMs` are known to share one date. */
 export function needsCatchDate(entry: JournalEntry, caughtAtMs: number, nowMs: number): boolean {
   const hasUnknownEnd = entry.trip.endAt === null && !isInProgress(entry, nowMs);

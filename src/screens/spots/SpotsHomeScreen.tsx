@@ -32,7 +32,7 @@ export function SpotsHomeScreen({ navigation }: ScreenProps<'SpotsHome'>): React
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<MapSelection>({});
-  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const [sheetSnapIndex, setSheetSnapIndex] = useState(1);
   const searchTop = useSafeAreaInsets().top + spacing.md;
   const topInset = searchTop + CONTROL_HEIGHT;
   const showsList = viewMode === 'list' && !isTablet;
@@ -66,7 +66,7 @@ export function SpotsHomeScreen({ navigation }: ScreenProps<'SpotsHome'>): React
             ref={mapRef}
             viewport={viewport}
             topInset={topInset}
-            bottomInset={isTablet ? 0 : getSheetHeight(viewport.height, isSheetCollapsed)}
+            bottomInset={isTablet ? 0 : getSheetHeight(viewport.height, sheetSnapIndex)}
             selectedSpotId={selection.spotId}
             pickedCoordinates={selection.place ?? null}
             onPress={() => changeSelection({})}
@@ -77,8 +77,8 @@ export function SpotsHomeScreen({ navigation }: ScreenProps<'SpotsHome'>): React
         {viewport && !isTablet && !showsList && (
           <MapSheet
             screenHeight={viewport.height}
-            isCollapsed={isSheetCollapsed}
-            onCollapsedChange={setIsSheetCollapsed}
+            snapIndex={sheetSnapIndex}
+            onSnap={setSheetSnapIndex}
             onOpen={openSpot}
           />
         )}

@@ -8,7 +8,7 @@ import { selectSpots } from '@/store/journal/journalSelectors';
 import { selectLastCoordinates } from '@/store/location/locationSelectors';
 
 // Room for the outermost pins, their captions and the map's buttons.
-const FIT_MARGINS: Size = { width: 190, height: 150 };
+const FIT_MARGINS: Size = { width: 230, height: 150 };
 const MIN_FIT_LENGTH = 80;
 
 /** The camera fits all spots between the insets, until the user moves it. */

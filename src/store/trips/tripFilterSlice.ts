@@ -18,9 +18,13 @@ export const tripFilterSlice = createSlice({
     builder
       .addCase(journalOpened, () => EMPTY_TRIP_FILTER)
       .addCase(journalCommitted, (state, { payload: journal }) => {
-        if (state.spotId !== null && !journal.spots.some((spot) => spot.id === state.spotId)) {
-          state.spotId = null;
+        // An empty journal shows no filter controls, so a filter left set would be invisible.
+        if (journal.entries.length === 0) {
+          return EMPTY_TRIP_FILTER;
         }
+        const isSpotDeleted =
+          state.spotId !== null && !journal.spots.some((spot) => spot.id === state.spotId);
+        return isSpotDeleted ? { ...state, spotId: null } : state;
       }),
 });
 

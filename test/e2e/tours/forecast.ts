@@ -11,7 +11,12 @@ export async function visitLaunchStates(app, inspectState) {
   await app.fillField('Latitude', '95');
   await app.pressButton('Use this place');
   await inspectState('picker-error');
+  await app.fillField('Latitude', '40');
+  await app.pressButton('Use this place');
+  await app.pressButton('Next day');
+  await inspectState('forecast-typed-location');
   await app.openApp({ scenario: 'unreadable' });
+  await app.pressButton('Try again');
   await inspectState('recovery');
   await app.openApp({ scenario: 'location-lost' });
   await inspectState('forecast-location-lost');

@@ -7,7 +7,7 @@ import { FieldFrame, FieldHint } from '@/components/forms/FieldFrame';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { PeriodBadge } from '@/components/timeline/PeriodBadge';
 import { getPeriodKindAt } from '@/domain/forecast/forecastCache';
-import { isWithinTrip, needsCatchDate } from '@/domain/journal/tripTimes';
+import { alignTimeWithTrip, isWithinTrip, needsCatchDate } from '@/domain/journal/tripTimes';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectNowMs } from '@/store/clock/clockSelectors';
 
@@ -24,7 +24,6 @@ export function CatchTimeFields({ sibling }: { sibling: ReactNode }): ReactEleme
   const boxProps = {
     valueMs: field.value,
     timeZone: entry.trip.timeZone,
-    onChange: field.onChange,
   };
 
   return (
@@ -32,13 +31,19 @@ export function CatchTimeFields({ sibling }: { sibling: ReactNode }): ReactEleme
       <EqualColumns minColumnWidth={165}>
         {needsCatchDate(entry, field.value, nowMs) && (
           <FieldFrame label={t('catches.day')}>
-            <DateTimeBox {...boxProps} mode="date" label={t('catches.day')} />
+            <DateTimeBox
+              {...boxProps}
+              mode="date"
+              onChange={field.onChange}
+              label={t('catches.day')}
+            />
           </FieldFrame>
         )}
         <FieldFrame label={t('fields.caughtAt')}>
           <DateTimeBox
             {...boxProps}
             mode="time"
+            onChange={(timeMs) => field.onChange(alignTimeWithTrip(entry.trip, timeMs))}
             label={t('fields.caughtAt')}
             accessory={
               periodKind && {

@@ -14,7 +14,7 @@ import { useEditorDraft } from '@/hooks/useEditorDraft';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { createJournalAction, type ScreenProps } from '@/navigation/routes';
+import { createJournalAction, createSpotAction, type ScreenProps } from '@/navigation/routes';
 import { selectSettings, selectSpotsById } from '@/store/journal/journalSelectors';
 import { saveTrip } from '@/store/trips/tripThunks';
 
@@ -62,8 +62,9 @@ export function TripEditorScreen({
   });
 
   function showNewTrip(): void {
+    const route = { name: 'TripDetail', params: { tripId: form.getValues('id') } } as const;
     navigation.dispatch(
-      createJournalAction({ name: 'TripDetail', params: { tripId: form.getValues('id') } }),
+      params.spotId ? createSpotAction(params.spotId, route) : createJournalAction(route),
     );
   }
 
