@@ -4,10 +4,13 @@ import { findChromium } from './findChromium';
 
 const ICON_SIZE = 1024;
 const RIPPLES = [
-  { x: 352, width: 320, opacity: 1 },
-  { x: 412, width: 232, opacity: 0.8 },
-  { x: 420, width: 152, opacity: 0.6 },
-  { x: 484, width: 76, opacity: 0.42 },
+  { x: 432, y: 634, width: 160, opacity: 1 },
+  { x: 352, y: 692, width: 216, opacity: 0.85 },
+  { x: 596, y: 692, width: 76, opacity: 0.85 },
+  { x: 284, y: 750, width: 92, opacity: 0.62 },
+  { x: 404, y: 750, width: 336, opacity: 0.62 },
+  { x: 236, y: 808, width: 356, opacity: 0.4 },
+  { x: 620, y: 808, width: 168, opacity: 0.4 },
 ];
 
 const BACKGROUND = `
@@ -31,8 +34,8 @@ const CRATERS = `
 /** Draws the Moonwake mark, a moon above its ripples. */
 function drawMark(scale: number, isMonochrome = false): string {
   const ripples = RIPPLES.map(
-    ({ x, width, opacity }, index) =>
-      `<rect x="${x}" y="${634 + index * 62}" width="${width}" height="32" rx="16" fill="${isMonochrome ? '#E9EEF5' : '#2BBDFF'}" opacity="${opacity}"/>`,
+    ({ x, y, width, opacity }) =>
+      `<rect x="${x}" y="${y}" width="${width}" height="28" rx="14" fill="${isMonochrome ? '#E9EEF5' : '#2BBDFF'}" opacity="${opacity}"/>`,
   );
   const moon = '<circle cx="512" cy="352" r="184" fill="#E9EEF5"/>';
   return `<g transform="translate(512 512) scale(${scale}) translate(-512 -512)">

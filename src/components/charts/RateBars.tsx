@@ -15,8 +15,7 @@ import { colors, MAX_CHART_FONT_SCALE, periodColors } from '@/theme';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 
-// The rest of the track holds the value beside the longest bar.
-const MAX_BAR_PERCENT = 70;
+const MIN_LONG_COUNT = 1000;
 
 interface RateRow {
   label: string;
@@ -24,16 +23,20 @@ interface RateRow {
   rate: CatchRate;
 }
 
+interface RateBarProps {
+  row: RateRow;
+  maxRate: number;
+  hasLongCounts: boolean;
+}
+
 function RateBar({
   row: { label, color, rate },
   maxRate,
-}: {
-  row: RateRow;
-  maxRate: number;
-}): ReactElement {
+  hasLongCounts,
+}: RateBarProps): ReactElement {
   const { t } = useTranslation();
   const catchesPerHour = getCatchesPerHour(rate);
-  const barPercent = maxRate === 0 ? 0 : (MAX_BAR_PERCENT * catchesPerHour) / maxRate;
+  const barPercent = maxRate === 0 ? 0 : (100 * catchesPerHour) / maxRate;
   const texts = {
     label,
     rate: rate.hours === 0 ? t('noValue') : catchesPerHour.toFixed(2),
@@ -56,7 +59,11 @@ function RateBar({
           {texts.rate}
         </AppText>
       </Row>
-      <AppText variant="detail" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE} style={styles.basis}>
+      <AppText
+        variant={hasLongCounts ? 'axis' : 'detail'}
+        maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+        style={[styles.basis, hasLongCounts && styles.longBasis]}
+      >
         {t('insights.rateBasis', texts)}
       </AppText>
     </Row>
@@ -66,10 +73,13 @@ function RateBar({
 /** Compares catch rates, each shown with the catches and hours behind it. */
 export function RateBars({ rows }: { rows: RateRow[] }): ReactElement {
   const maxRate = max(rows.map(({ rate }) => getCatchesPerHour(rate))) ?? 0;
+  const hasLongCounts = rows.some(
+    ({ rate }) => Math.max(rate.catchCount, rate.hours) >= MIN_LONG_COUNT,
+  );
   return (
     <View>
       {rows.map((row) => (
-        <RateBar key={row.label} row={row} maxRate={maxRate} />
+        <RateBar key={row.label} row={row} maxRate={maxRate} hasLongCounts={hasLongCounts} />
       ))}
     </View>
   );
@@ -97,8 +107,10 @@ export function PeriodRateBars({ insights }: { insights: Insights }): ReactEleme
 const styles = StyleSheet.create({
   row: { minHeight: 30 },
   label: { minWidth: 66, flexShrink: 0 },
-  track: { flex: 1 },
-  bar: { flexShrink: 1, minWidth: 3, height: 14, borderRadius: 4 },
+  // The margin holds the value beside the longest bar.
+  track: { flex: 1, marginRight: 36 },
+  bar: { minWidth: 3, height: 14, borderRadius: 4 },
   value: { flexShrink: 0 },
   basis: { width: 84, textAlign: 'right' },
+  longBasis: { width: 104 },
 });

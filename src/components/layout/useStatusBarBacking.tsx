@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet } from 'react-native';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/theme';
@@ -16,8 +16,9 @@ interface StatusBarBacking {
 export function useStatusBarBacking(): StatusBarBacking {
   const { top } = useSafeAreaInsets();
   const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return {
-    backing: <Animated.View style={[styles.backing, { height: top, opacity }]} />,
+    backing: <Animated.View style={[styles.backing, { height: top }, fadeStyle]} />,
     handleScroll: ({ nativeEvent }) =>
       opacity.set(Math.max(0, Math.min(1, nativeEvent.contentOffset.y / FADE_DISTANCE))),
   };

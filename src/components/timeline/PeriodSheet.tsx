@@ -7,6 +7,7 @@ import type { FishingWindow } from '@/domain/forecast/types';
 import { roundToMinute } from '@/domain/time/durations';
 import { containsTime } from '@/domain/time/interval';
 import { getLocalDate } from '@/domain/time/localDate';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatDate } from '@/i18n/formatDate';
@@ -80,6 +81,7 @@ interface PeriodSheetProps {
 export function PeriodSheet({ window, timeZone, onClose }: PeriodSheetProps): ReactElement {
   const { t } = useTranslation();
   const timeFormat = useTimeFormat(timeZone);
+  const { isCompact } = useLayoutClass();
   const isActive = useAppSelector((state) => containsTime(window, selectNowMs(state)));
   return (
     <Sheet title={t(`periods.titles.${window.kind}`)} onClose={onClose}>
@@ -88,7 +90,7 @@ export function PeriodSheet({ window, timeZone, onClose }: PeriodSheetProps): Re
           <PeriodBadge kind={window.kind} />
           {isActive && <Badge label={t('periods.now')} color={colors.live} />}
         </Row>
-        <AppText variant="title" role="heading">
+        <AppText variant={isCompact ? 'heading' : 'title'} role="heading">
           {formatEventRange(window, timeFormat)}
         </AppText>
         <AppText color={colors.foregroundSecondary}>

@@ -34,7 +34,7 @@ export const catches = {
     latestRecord: 'Latest record',
     catchCount: '{{count, number}} caught',
     measures: { weightKg: 'Best weight', lengthCm: 'Best length' },
-    unmeasured: { weightKg: 'Not weighed yet', lengthCm: 'Not measured yet' },
+    unmeasured: { weightKg: 'No weight yet', lengthCm: 'No length yet' },
     orders: { recent: 'Recent', alphabetical: 'A–Z', weightKg: 'Heaviest', lengthCm: 'Longest' },
     empty: {
       title: 'No records yet',
