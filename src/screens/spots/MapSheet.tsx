@@ -65,7 +65,7 @@ export function MapSheet({ screenHeight, snapIndex, onSnap, onOpen }: MapSheetPr
             ListEmptyComponent={
               <AppText color={colors.foregroundSecondary}>{t('spots.empty.message')}</AppText>
             }
-            contentContainerStyle={listStyles.content}
+            contentContainerStyle={[listStyles.content, { backgroundColor: colors.surfaceRaised }]}
           />
         </BottomSheet>
       )}
